@@ -22,6 +22,8 @@ export const MAX_MESSAGE_LINES = 8;
 export const REPORTS_TO_HIDE = 3;
 export const QUALIFYING_MINUTES = 100;
 export const SIMILAR_PLAYERS = 5;
+/** Percentiles and top fives mean little among fewer qualified players. */
+export const SMALLEST_POOL = SIMILAR_PLAYERS + 1;
 export const CHAT_PAGE = 100;
 export const MAX_STREAM_DELAY_SECONDS = 120;
 

@@ -40,6 +40,10 @@ export const withCommas = (count: number) =>
 export const countOf = (count: number, one: string, many = `${one}s`) =>
   `${withCommas(count)} ${Math.round(count) === 1 ? one : many}`;
 
+/** Joins whichever facts are present: "NY · G · 1,165 min". */
+export const dotted = (...facts: unknown[]) =>
+  facts.filter(Boolean).join(' · ');
+
 export function listInWords(items: readonly string[]): string {
   return items.length > 1
     ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`

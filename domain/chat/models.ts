@@ -53,4 +53,5 @@ export interface Revision {
   at: Millis;
 }
 
+export const CHAT_NOT_OPEN = 'Chat opens at tip-off.';
 export const CHAT_CLOSED = 'This chat is closed to new messages.';

@@ -11,7 +11,7 @@ const onCard = ({id, name, photoUrl, team}: PlayerSeason) => ({
 
 export function comparisonCardOf(
   season: Season,
-  {firstId, secondId}: ComparisonRequest,
+  {firstId, secondId}: Pick<ComparisonRequest, 'firstId' | 'secondId'>,
 ): ComparisonCard | undefined {
   const [first, second] = [season.player(firstId), season.player(secondId)];
   return (

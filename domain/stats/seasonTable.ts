@@ -12,6 +12,11 @@ export interface TableKey extends SeasonKey {
 
 export const tableId = (key: TableKey) => `${seasonId(key)}_${key.phase}`;
 
+export function keyOfTable(id: string): TableKey {
+  const [leagueId = '', season = '', phase] = id.split('_');
+  return {leagueId, season, phase: phase as Phase};
+}
+
 export interface TeamTotals {
   team: SeasonTeam;
   games: number;

@@ -37,6 +37,10 @@ export interface Stat extends Explained {
 
 export const NO_VALUE = '–';
 
+/** Under the qualifying minutes she keeps her basic stats; rates per minute would mislead. */
+export const isShownFor = ({group}: Stat, player: {qualified: boolean}) =>
+  player.qualified || (group !== 'advanced' && group !== 'per36');
+
 export function valueOf(
   stat: Stat,
   season: Season,

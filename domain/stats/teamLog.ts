@@ -9,6 +9,11 @@ import type {ShotTally} from './shots';
 export const PHASES = ['regular', 'playoff'] as const;
 export type Phase = (typeof PHASES)[number];
 
+export const PHASE_NAMES: Record<Phase, string> = {
+  regular: 'Regular season',
+  playoff: 'Playoffs',
+};
+
 type LoggedLine = [
   playerExternalId: string | null,
   starts: 0 | 1,

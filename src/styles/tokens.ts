@@ -21,9 +21,13 @@ export const colors = {
   warning: '#fbbf24',
   warningWash: '#2b2106',
   danger: '#f87171',
+  art: '#a66bea',
 } as const;
 
 export type Tone = keyof typeof colors;
+
+/** The first and second player of a comparison. */
+export const PAIR_COLORS = [colors.accent, colors.link] as const;
 
 export const fonts = {
   regular: 'Inter-Regular',

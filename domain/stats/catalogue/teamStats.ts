@@ -3,8 +3,14 @@ import {offensiveReboundShare, paceOf} from '../possessions';
 import type {TeamSeason} from '../season';
 import type {Explained} from '../stat';
 
+export const TEAM_STAT_GROUPS = {
+  rating: 'Ratings',
+  offense: 'Four factors: offense',
+  defense: 'Four factors: defense',
+};
+
 export interface TeamStat extends Explained {
-  group: 'rating' | 'offense' | 'defense';
+  group: keyof typeof TEAM_STAT_GROUPS;
   value(side: TeamSeason): number | null;
   /** What a team at the top, and at the bottom, of a factor does. */
   habits?: [best: string, worst: string];

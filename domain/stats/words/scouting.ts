@@ -1,6 +1,6 @@
 import {groups, sort} from 'd3-array';
 import {upperFirst} from 'es-toolkit';
-import {QUALIFYING_MINUTES} from '../../limits';
+import {QUALIFYING_MINUTES, SMALLEST_POOL} from '../../limits';
 import {countOf, listInWords} from '../../text';
 import {STATS, type StatId} from '../catalogue';
 import {hasFewMinutes, percentileOf} from '../ranking';
@@ -34,9 +34,6 @@ export const GRADES = [
   [75, 'a strong'],
   [60, 'a solid'],
 ] as const;
-
-/** Percentiles mean little in a pool smaller than this. */
-export const SMALLEST_POOL = 6;
 
 const POSITION_NOUNS = {G: 'guard', F: 'forward', C: 'center'};
 

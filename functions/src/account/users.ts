@@ -1,4 +1,5 @@
 import {profileOf, type User} from '../../../domain/account/models';
+import {handleField} from '../../../domain/account/signIn';
 import {queueImageRemoval} from '../shared/images';
 import {mustExist, refuse} from '../shared/refusal';
 import type {Server} from '../shared/server';
@@ -29,8 +30,22 @@ export function changeUser(
   });
 }
 
-export const handleDoc = (server: Server, handle: string) =>
+const handleDoc = (server: Server, handle: string) =>
   doc(server, 'handles', handle.toLowerCase());
+
+export async function makeModerator(
+  server: Server,
+  typed: string,
+): Promise<void> {
+  const handle = handleField.safeParse(typed).data;
+  const holder = handle && (await read(handleDoc(server, handle)));
+  if (!holder) {
+    throw new Error(
+      `Nobody has the handle ${typed}. She needs to sign in and pick it first.`,
+    );
+  }
+  await changeUser(server, holder.userId, {role: 'moderator'});
+}
 
 export async function claimHandle(
   server: Server,

@@ -2,7 +2,11 @@ import {createHash} from 'node:crypto';
 import {FieldValue} from 'firebase-admin/firestore';
 import {profileOf} from '../../../domain/account/models';
 import type {chatApi} from '../../../domain/api/chat';
-import {CHAT_CLOSED, type ChatRoom} from '../../../domain/chat/models';
+import {
+  CHAT_CLOSED,
+  CHAT_NOT_OPEN,
+  type ChatRoom,
+} from '../../../domain/chat/models';
 import {slowModeSeconds, tooSoonReason} from '../../../domain/chat/pace';
 import {quoteOf} from '../../../domain/chat/timeline';
 import {ownedId} from '../../../domain/ids';
@@ -73,7 +77,7 @@ export const send: Handlers<typeof chatApi>['send'] = async (
     if (room?.state !== 'open') {
       refuse(
         'failed-precondition',
-        room?.state === 'archived' ? CHAT_CLOSED : 'Chat opens at tip-off.',
+        room?.state === 'archived' ? CHAT_CLOSED : CHAT_NOT_OPEN,
       );
     }
     const sent = {

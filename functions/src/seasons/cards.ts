@@ -17,6 +17,9 @@ import {collection, readAll} from '../shared/store';
 export const tableParts = (server: Server, key: TableKey) =>
   collection(server, 'seasonTables').where('table', '==', tableId(key));
 
+export const readSeason = async (server: Server, key: TableKey) =>
+  new Season(key, joinTable(await readAll(tableParts(server, key))));
+
 export async function fillComparison(
   server: Server,
   request: ComparisonRequest,
@@ -26,12 +29,8 @@ export async function fillComparison(
     season: request.season,
     phase: request.phase,
   };
-  const season = new Season(
-    key,
-    joinTable(await readAll(tableParts(server, key))),
-  );
   return (
-    comparisonCardOf(season, request) ??
+    comparisonCardOf(await readSeason(server, key), request) ??
     refuse(
       'not-found',
       'Both players need stats in the same league and season.',

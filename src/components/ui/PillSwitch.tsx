@@ -1,0 +1,70 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {colors, radius, space} from '../../styles/tokens';
+import {Tap} from './Tap';
+import {Text} from './Text';
+
+interface PillSwitchProps<Value extends string> {
+  /** Each value with its label, in order. */
+  options: Partial<Record<Value, string>>;
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+}
+
+export function PillSwitch<Value extends string>({
+  options,
+  value,
+  onChange,
+}: PillSwitchProps<Value>) {
+  const entries = Object.entries(options) as [Value, string][];
+  return (
+    <View style={styles.track}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scroller}
+        keyboardShouldPersistTaps="handled">
+        <View role="tablist" style={styles.options}>
+          {entries.map(([option, label]) => {
+            const isActive = option === value;
+            return (
+              <Tap
+                key={option}
+                role="tab"
+                aria-selected={isActive}
+                onPress={() => onChange(option)}
+                style={styles.option}>
+                <View style={[styles.pill, isActive && styles.active]}>
+                  <Text
+                    weight="medium"
+                    tone={isActive ? 'onButton' : 'muted'}
+                    lines={1}>
+                    {label}
+                  </Text>
+                </View>
+              </Tap>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    borderRadius: radius.switch,
+    backgroundColor: colors.track,
+    overflow: 'hidden',
+  },
+  scroller: {flexGrow: 1},
+  options: {flexGrow: 1, flexDirection: 'row', paddingHorizontal: space.xs},
+  option: {flexGrow: 1, paddingVertical: space.xs},
+  pill: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.switch - space.xs,
+  },
+  active: {backgroundColor: colors.button},
+});
