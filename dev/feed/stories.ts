@@ -2,9 +2,11 @@ import {greatest, sort} from 'd3-array';
 import {html} from 'hono/html';
 import {surname} from '../../domain/text';
 import {MINUTE} from '../../domain/time';
+import {artName} from '../server/art';
 import type {FeedEvent, FeedSeason} from './format';
 
 const STORIES = 24;
+const MOTIFS = ['court', 'hoop', 'rings'] as const;
 
 function recapOf(season: FeedSeason, event: FeedEvent) {
   const [winner, loser] = sort(
@@ -66,7 +68,9 @@ export function articlesOf(season: FeedSeason, slug: string, origin: string) {
             ).toISOString(),
             categories: recap.categories,
             images: [
-              {url: `${origin}/art/story/${recap.color}/${event.id}.jpg`},
+              {
+                url: `${origin}/media/stories/${artName(MOTIFS[Number(event.id) % MOTIFS.length]!, recap.color, Number(event.id))}`,
+              },
             ],
             links: {web: {href: `${origin}/stories/${slug}/${event.id}`}},
           }

@@ -1,0 +1,3 @@
+declare const PORT_OFFSET: number;
+
+declare module '*.css';
