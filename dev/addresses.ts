@@ -22,7 +22,9 @@ const PORTS = {
   logging: 4502,
 };
 
-/** Where everything listens. Tests add an offset, so that they can run beside `npm run dev`. */
+/** So that tests can run beside `npm run dev`. */
+export const TEST_PORT_OFFSET = 100;
+
 export function addressesAt(portOffset = 0) {
   const host = settings.emulatorHost
     .trim()

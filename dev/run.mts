@@ -55,7 +55,10 @@ await runCommand(async () => {
   const emulators = await starting;
   const source = feedSource(process.env, addresses.devServer);
   const importer = importerOf(emulatorServer(addresses), source.settings);
-  await Promise.all([serveApp(addresses, flags.built), emulators.ready]);
+  await Promise.all([
+    serveApp(addresses, flags.built),
+    emulators.answering('firestore'),
+  ]);
 
   const chatter = new Chatter(importer, addresses);
   const media = localMedia(join(emulators.folder, 'media'), addresses);
@@ -83,11 +86,13 @@ await runCommand(async () => {
   }
   await pollOnce(importer);
   console.log('Adding invented fans, posts and creators…');
+  await emulators.answering('auth');
   await seedDemo(importer);
   if (!flags.quiet) {
     await chatter.fillRooms();
-    chatter.pace = 'calm';
   }
+  await emulators.ready;
+  chatter.pace = flags.quiet ? 'off' : 'calm';
   console.log(`Highpost is ready at ${addresses.app}`);
 
   // The emulator never fires schedules, so the same jobs run on timers.

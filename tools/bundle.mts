@@ -50,9 +50,12 @@ await runCommand(async () => {
       `--bundle-output=${script}`,
       `--sourcemap-output=${script}.map`,
     ]);
+    const {sections} = JSON.parse(await readFile(`${script}.map`, 'utf8')) as {
+      sections: {map: {sources: string[]}}[];
+    };
     mustShipOnlySource(
       platform,
-      JSON.parse(await readFile(`${script}.map`, 'utf8')).sources,
+      sections.flatMap(({map}) => map.sources),
     );
     // The flags of a release build: with a source map, debug information stays out of the bytecode.
     await run(hermesc, [

@@ -1,3 +1,4 @@
+import {colord} from 'colord';
 import {kebabCase} from 'es-toolkit';
 import type {Category} from '../../domain/marketplace/models';
 import {dispatch as marketplace} from '../../functions/src/marketplace/actions';
@@ -19,7 +20,7 @@ type Sketch = [
 // One with no offerings is left waiting for a moderator.
 // prettier-ignore
 const CREATORS: Sketch[] = [
-  [TEST_LOGINS.Creator, 'Baseline Threads', 'merch', 'jersey', '#e8682a', 'Small-batch tees and practice jerseys, cut for women and printed by hand.', ['Reversible practice jersey', '“Watch women’s hoops” tee', 'Corner three cap']],
+  [TEST_LOGINS.Creator, 'Baseline Threads', 'merch', 'jersey', '#e8682a', 'Small-batch tees and practice jerseys, cut for women and printed by hand.', ['Reversible practice jersey', 'Summer league tank', 'Road warm-up top']],
   ['dime_dropper', 'Extra Pass Radio', 'podcast', 'sound', '#3b8fd9', 'Two former walk-ons talk through the week, with no jargon left unexplained.', ['The weekly show', 'Rookie school: start here']],
   ['high_arc', 'Hardwood Prints', 'art', 'court', '#9a4fd0', 'Screen prints of courts, arcs and the shots we still talk about.', ['Half court, in violet', 'Buzzer beater', 'The high post']],
   ['coach_tape', 'Film Room Weekly', 'content', 'film', '#1f9d6b', 'One play a week, slowed down until you can’t unsee it.', ['Reading the pick and roll', 'Why the zone came back']],
@@ -55,7 +56,13 @@ export async function seedCreators(server: Server): Promise<void> {
             title,
             category,
             externalUrl: `${link}/${kebabCase(title)}`,
-            imageUrl: creator.picture(motif, color, place + 1),
+            imageUrl: creator.picture(
+              motif,
+              colord(color)
+                .rotate(place * 110)
+                .toHex(),
+              place + 1,
+            ),
           });
         }
       },

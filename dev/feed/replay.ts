@@ -108,7 +108,11 @@ export class Replay implements FeedSeason {
       event =>
         event.status.type.state === 'pre' && this.season.summary(event.id),
     );
-    return least(playable, event => event.date);
+    // Of the next few, the closest game makes the best show.
+    return least(sort(playable, event => event.date).slice(0, 3), ({id}) => {
+      const [home, away] = this.recorded(id)?.competitions[0].competitors ?? [];
+      return Math.abs(Number(home?.score) - Number(away?.score));
+    });
   }
 
   private tipoffOf(event: FeedEvent) {

@@ -1,7 +1,6 @@
 import {greatest, sort} from 'd3-array';
 import {html} from 'hono/html';
 import {surname} from '../../domain/text';
-import {MINUTE} from '../../domain/time';
 import {artName} from '../server/art';
 import type {FeedEvent, FeedSeason} from './format';
 
@@ -63,9 +62,7 @@ export function articlesOf(season: FeedSeason, slug: string, origin: string) {
             id: Number(event.id),
             headline: recap.headline,
             source: 'Invented Wire',
-            published: new Date(
-              Date.parse(event.date) + 35 * MINUTE,
-            ).toISOString(),
+            published: event.date,
             categories: recap.categories,
             images: [
               {

@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import {copyFile, link, mkdir, rm, writeFile} from 'node:fs/promises';
 import {join, resolve} from 'node:path';
 import {context} from 'esbuild';
+import {retry} from 'es-toolkit';
 import {functionsBundle} from '../../tools/functionsBundle';
 import {DEMO_FIREBASE, type Addresses} from '../addresses';
 import {offlineEnvironment} from './emulatorServer';
@@ -100,6 +101,15 @@ export async function startEmulators(
     folder,
     ended,
     ready: Promise.race([ready, ended]),
+    /** Firestore answers long before the others, so work on it need not wait for them. */
+    answering: (name: 'firestore' | 'auth') =>
+      Promise.race([
+        retry(
+          () => fetch(`http://${addresses.host}:${addresses.ports[name]}`),
+          {delay: 200, retries: 1000},
+        ),
+        ended,
+      ]),
     async stop() {
       cli.kill('SIGINT');
       await Promise.all([exited, bundler.dispose()]);

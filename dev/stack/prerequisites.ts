@@ -27,7 +27,7 @@ export async function checkPrerequisites({
   for (const port of Object.values(ports)) {
     if (!(await isFree(port === ports.app ? 'localhost' : host, port))) {
       throw new Error(
-        `Port ${port} is in use; stop whatever is listening there, or set PORT_OFFSET=100.`,
+        `Port ${port} is in use; stop whatever is listening there, or set PORT_OFFSET=10.`,
       );
     }
   }

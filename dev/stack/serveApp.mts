@@ -42,10 +42,17 @@ const worklets: Plugin = {
 
 /** Serves the browser entry: with live reload, or as a production build. */
 export async function serveApp(
-  {ports, portOffset}: Addresses,
+  {host, ports, portOffset}: Addresses,
   asBuild: boolean,
 ) {
-  const listen = {host: 'localhost', port: ports.app, strictPort: true};
+  // When its connection drops, Firestore's SDK asks a Google host for a test image.
+  const policy = `img-src 'self' data: blob: ${host}:* ${process.env.FEED_URL ? 'https:' : ''}`;
+  const listen = {
+    host: 'localhost',
+    port: ports.app,
+    strictPort: true,
+    headers: {'Content-Security-Policy': policy},
+  };
   const define = {
     global: 'globalThis',
     __DEV__: String(!asBuild),

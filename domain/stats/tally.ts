@@ -89,7 +89,7 @@ export function retally(
     ]),
   );
 
-  const teams = members.flatMap(team => {
+  const teams = sort(members, team => team.name).flatMap(team => {
     const log = logs.get(team.id);
     if (!log) {
       const totals = storedTeams.get(team.id);

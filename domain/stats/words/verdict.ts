@@ -1,9 +1,10 @@
 import {sort} from 'd3-array';
 import {QUALIFYING_MINUTES} from '../../limits';
 import {countOf, listInWords, surname} from '../../text';
-import type {StatId} from '../catalogue';
+import {STATS, type StatId} from '../catalogue';
 import type {PlayerSeason, Season} from '../season';
 import {zScore} from '../similarity';
+import {valueOf} from '../stat';
 
 export const COMPARISONS = {
   perGame: [
@@ -107,7 +108,10 @@ export function verdictOf(season: Season, pair: Pair, basis: Basis): Phrase[] {
 
   const gaps = EDGES.flatMap(edge => {
     const id = edge.stats[basis];
-    if (!id) {
+    if (
+      !id ||
+      pair.some(({stints}) => valueOf(STATS[id], season, stints) === null)
+    ) {
       return [];
     }
     const gap = zScore(season, id, pair[0]) - zScore(season, id, pair[1]);

@@ -20,7 +20,7 @@ import {readAllowance} from '../shared/allowance';
 import {refuse} from '../shared/refusal';
 import {orWarn, type Server} from '../shared/server';
 import {doc, inRoom, read} from '../shared/store';
-import {mustBeCivil} from '../shared/wordFilter';
+import {isAbusive, mustBeCivil} from '../shared/wordFilter';
 
 async function fillCard(
   server: Server,
@@ -47,6 +47,21 @@ async function fillCard(
   };
 }
 
+/** A player's name is never a slur in her own game, whatever it looks like. */
+async function withoutPlayersNames(
+  server: Server,
+  gameId: string,
+  text: string,
+) {
+  const {lines = []} = (await read(doc(server, 'boxScores', gameId))) ?? {};
+  const names = new Set(
+    lines.flatMap(({name}) => name.toLowerCase().split(/[ -]/)),
+  );
+  return text.replace(/\p{L}+/gu, word =>
+    names.has(word.toLowerCase()) ? '' : word,
+  );
+}
+
 /** Enough to know a repeat by, without keeping her words anywhere but the room. */
 const fingerprintOf = (text: string, card: CardRequest | null) =>
   createHash('sha256')
@@ -59,7 +74,9 @@ export const send: Handlers<typeof chatApi>['send'] = async (
   input,
 ) => {
   const {gameId, text, quoteId} = input;
-  mustBeCivil({text});
+  if (isAbusive(text)) {
+    mustBeCivil({text: await withoutPlayersNames(server, gameId, text)});
+  }
   const id = ownedId(user.id, input.clientId);
   const messages = inRoom(server, gameId, 'messages');
 

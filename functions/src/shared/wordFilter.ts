@@ -28,7 +28,13 @@ const HARASSMENT = [
   'she is a dude', 'tits', 'titties', 'pussy', 'send nudes', 'suck my', 'fuck you', 'fuck u', 'fuck off', 'fuck her',
   'stfu', 'shut the fuck up',
 ];
-const HARMLESS = ['van dyke', 'chink in the', 'chink in their', 'a man to man'];
+const HARMLESS = [
+  'van dyke',
+  'cyan dyke',
+  'chink in the',
+  'shes a man to man',
+  'she is a man to man',
+];
 
 const matcher = new RegExpMatcher({
   blacklistedTerms: assignIncrementingIds(

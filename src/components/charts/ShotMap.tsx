@@ -7,7 +7,6 @@ import {
   type ZoneReading,
   type ZoneVerdict,
 } from '../../../domain/stats/shots';
-import {NO_VALUE} from '../../../domain/stats/stat';
 import {paletteOf} from '../../styles/teamColors';
 import {colors, fonts} from '../../styles/tokens';
 import {ChartFrame, ChartText, useChartWidth} from './ChartFrame';
@@ -71,11 +70,11 @@ export function ShotMap({zones, picked, summary, onPick}: ShotMapProps) {
           <ChartText
             y={5}
             textAnchor="middle"
-            fill={colors.primary}
+            fill={verdict === 'few' ? colors.muted : colors.primary}
             fontFamily={fonts.bold}>
-            {attempts
-              ? `${LOOKS[verdict].mark}${Math.round((100 * made) / attempts)}%`
-              : NO_VALUE}
+            {verdict === 'few'
+              ? `${made} of ${attempts}`
+              : `${LOOKS[verdict].mark}${Math.round((100 * made) / attempts)}%`}
           </ChartText>
         </G>
       ))}

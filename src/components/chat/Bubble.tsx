@@ -76,6 +76,11 @@ export const Bubble = memo(function FanMessage({
     minDuration: 400,
     onActivate: () => onMenu(message),
   });
+  const facts = dotted(
+    author?.team?.abbreviation,
+    author?.role === 'moderator' && 'Moderator',
+    message.gameClock,
+  );
   const byline = !isOwn && (
     <Caption lines={1}>
       <Caption
@@ -83,11 +88,7 @@ export const Bubble = memo(function FanMessage({
         color={paletteOf(author?.team?.color ?? colors.body).bright}>
         {handle}
       </Caption>
-      {dotted(
-        ' ',
-        author?.team?.abbreviation,
-        author?.role === 'moderator' && 'Moderator',
-      ).slice(1)}
+      {facts && ` · ${facts}`}
     </Caption>
   );
   const hasInserts = Boolean(quote || card);
@@ -126,7 +127,10 @@ export const Bubble = memo(function FanMessage({
             onPress={() => onMenu(message)}
             style={styles.body}>
             {!hasInserts && byline}
-            <Words text={text} aside={isAhead ? '' : message.gameClock} />
+            <Words
+              text={text}
+              aside={isOwn && !isAhead ? message.gameClock : ''}
+            />
           </Tap>
         </View>
       </GestureDetector>

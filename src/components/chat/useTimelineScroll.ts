@@ -21,7 +21,7 @@ export function useTimelineScroll<Row>({
   unsent,
 }: RoomMessages) {
   const list = useRef<FlashListRef<Row>>(null);
-  const lastOffset = useRef(0);
+  const position = useRef({offset: 0, isAtEnd: true});
   /** The newest message's time when she scrolled away; null while she follows along. */
   const [leftAt, setLeftAt] = useState<Millis | null>(null);
   const [soughtId, setSoughtId] = useState<string>();
@@ -75,8 +75,13 @@ export function useTimelineScroll<Row>({
   }, [feed, hasOlder, loadOlder, messages, soughtId]);
 
   useEffect(() => {
-    const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_FOR);
-    return () => clearTimeout(timer);
+    if (highlightedId) {
+      const timer = setTimeout(() => {
+        setHighlightedId(undefined);
+        setLeftAt(at => (position.current.isAtEnd ? null : at));
+      }, HIGHLIGHT_FOR);
+      return () => clearTimeout(timer);
+    }
   }, [highlightedId]);
 
   const leave = () => setLeftAt(at => at ?? newest?.createdAt ?? 0);
@@ -97,15 +102,15 @@ export function useTimelineScroll<Row>({
       nativeEvent: {contentOffset, contentSize, layoutMeasurement},
     }: NativeSyntheticEvent<NativeScrollEvent>) {
       // New messages also put the end out of sight, so only moving up counts as leaving it.
-      if (
+      const isAtEnd =
         contentSize.height - layoutMeasurement.height - contentOffset.y <
-        NEAR_THE_END
-      ) {
+        NEAR_THE_END;
+      if (isAtEnd && !soughtId && !highlightedId) {
         setLeftAt(null);
-      } else if (contentOffset.y < lastOffset.current) {
+      } else if (!isAtEnd && contentOffset.y < position.current.offset) {
         leave();
       }
-      lastOffset.current = contentOffset.y;
+      position.current = {offset: contentOffset.y, isAtEnd};
     },
   };
 }

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {faded} from '../../styles/teamColors';
 import {colors, PAGE_EDGE, radius, space} from '../../styles/tokens';
 import {showPicker, type Choice} from '../sheets/Picker';
 import {ChevronDown, type Icon} from './icons';
@@ -96,7 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.round,
     borderWidth: 1,
-    borderColor: colors.outline,
+    borderColor: faded(colors.primary, 0.18),
   },
   selected: {backgroundColor: colors.selected, borderColor: colors.selected},
   bleed: {marginHorizontal: -PAGE_EDGE},

@@ -22,7 +22,10 @@ interface TableProps<Item> {
   headOf(item: Item): {label: string; detail?: string; onPress?(): void};
 }
 
-const DIGIT_WIDTH = 8.8;
+const DIGIT_WIDTH = 9.1;
+
+// A percent sign is half as wide again as a digit.
+const digitsIn = (text: string) => text.length + (text.includes('%') ? 0.6 : 0);
 
 /** Numbers that scroll sideways beside a first column that stays put. */
 export function Table<Item>({
@@ -47,7 +50,7 @@ export function Table<Item>({
   const widths = columns.map((column, index) => {
     const longest = Math.max(
       column.title.length,
-      ...rows.map(row => row.cells[index]!.length),
+      ...rows.map(row => digitsIn(row.cells[index]!)),
     );
     return [
       styles.cell,

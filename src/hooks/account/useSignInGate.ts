@@ -15,7 +15,7 @@ export interface Intent {
   reason: string;
   action: string;
   argument: unknown;
-  routeKey: string;
+  screen: string;
   /** The screens that she had open, for when the e-mail link starts the app afresh. */
   screens: NavigationState;
 }
@@ -35,18 +35,18 @@ export function useSignInGate<Argument = void>(
   run: (argument: Argument, uid: string) => void,
 ): (argument: Argument) => void {
   const navigation = useNavigation();
-  const routeKey = useRoute().key;
+  const screen = useRoute().name;
   const uid = useViewer().user?.id;
   const latestRun = useSteady(run);
 
   useFocusEffect(
     useCallback(() => {
       const {intent} = useSignInIntent.getState();
-      if (uid && intent?.action === action && intent.routeKey === routeKey) {
+      if (uid && intent?.action === action && intent.screen === screen) {
         useSignInIntent.setState({intent: null});
         latestRun(intent.argument as Argument, uid);
       }
-    }, [action, latestRun, routeKey, uid]),
+    }, [action, latestRun, screen, uid]),
   );
 
   return useCallback(
@@ -56,10 +56,10 @@ export function useSignInGate<Argument = void>(
       }
       const screens = (navigation.getParent() ?? navigation).getState()!;
       useSignInIntent.setState({
-        intent: {reason, action, argument, routeKey, screens},
+        intent: {reason, action, argument, screen, screens},
       });
       navigation.navigate('SignIn');
     },
-    [action, latestRun, navigation, reason, routeKey, uid],
+    [action, latestRun, navigation, reason, screen, uid],
   );
 }

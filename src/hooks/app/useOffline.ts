@@ -15,10 +15,7 @@ export const useIsOffline = () => useConnection(isOffline);
 const useOnScreen = create<{reads: {key: string}[]}>(() => ({reads: []}));
 
 const refetch = (key: string, stale?: true) =>
-  queryClient.refetchQueries(
-    {predicate: ({queryKey}) => queryKey[0] === key, stale},
-    {cancelRefetch: false},
-  );
+  queryClient.refetchQueries({queryKey: [key], stale}, {cancelRefetch: false});
 
 /** While offline, trying again means trying to reconnect. */
 export function useRetry(fetchAgain: () => Promise<unknown>) {
@@ -53,6 +50,10 @@ export function useShownOnScreen(key: string): void {
 export const useScreenUpdatedAt = () =>
   useOnScreen(
     ({reads}) =>
-      max(reads, ({key}) => queryClient.getQueryState([key])?.dataUpdatedAt) ??
-      0,
+      max(
+        reads,
+        ({key}) =>
+          queryClient.getQueryCache().find({queryKey: [key], exact: false})
+            ?.state.dataUpdatedAt,
+      ) ?? 0,
   );

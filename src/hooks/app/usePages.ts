@@ -25,7 +25,8 @@ export function usePages<T extends {id: string}>(pages: Pages<T>): Paged<T> {
   const saved = useMemo(() => savedEntry(key), [key]);
   const {data, isError, refetch, hasNextPage, fetchNextPage} = useInfiniteQuery(
     {
-      queryKey: [key],
+      // Apart from the same read made on its own, which caches another shape.
+      queryKey: [key, 'pages'],
       queryFn: ({pageParam}) =>
         fetchAndSave(db, pages((pageParam as T | null) ?? undefined)).then(
           pageOf,

@@ -108,20 +108,16 @@ export async function fetchAnswers(
     among('rsvps'),
   ]);
   return [
-    ...reactions
-      .flat()
-      .map(({postId, kind}) => ({
-        name: 'reactions' as const,
-        postId,
-        choice: kind,
-      })),
-    ...rsvps
-      .flat()
-      .map(({postId, status}) => ({
-        name: 'rsvps' as const,
-        postId,
-        choice: status,
-      })),
+    ...reactions.flat().map(({postId, kind}) => ({
+      name: 'reactions' as const,
+      postId,
+      choice: kind,
+    })),
+    ...rsvps.flat().map(({postId, status}) => ({
+      name: 'rsvps' as const,
+      postId,
+      choice: status,
+    })),
   ];
 }
 

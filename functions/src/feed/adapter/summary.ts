@@ -55,7 +55,7 @@ const summaryShape = z.object({
     z.object({
       competitions: z.array(
         z.object({
-          status: z.object({type: z.object({completed: z.boolean()})}),
+          status: z.object({type: z.object({state: z.string()})}),
         }),
       ),
     }),
@@ -114,7 +114,7 @@ export function parseSummary(json: unknown, game: GameFacts): BoxReport | null {
   );
   const lagsTheResult =
     game.status === 'final' &&
-    header?.competitions[0]?.status.type.completed === false;
+    header?.competitions[0]?.status.type.state === 'in';
   const latest = {home: game.homeScore ?? 0, away: game.awayScore ?? 0};
   return lines.length === 0 || lagsTheResult
     ? null
