@@ -1,7 +1,7 @@
 /** Draws both phones' icons and boot splash from the mark. Run it from the project's root. */
 import {mkdir, readFile} from 'node:fs/promises';
 import {dirname} from 'node:path';
-import {execa} from 'execa';
+import {execFileSync} from 'node:child_process';
 import sharp, {type Sharp} from 'sharp';
 import {colors} from '../src/styles/tokens';
 
@@ -67,7 +67,7 @@ await save(
   IOS_ICON,
 );
 
-await execa(
+execFileSync(
   'react-native-bootsplash',
   [
     'generate',
@@ -78,5 +78,5 @@ await execa(
     // These copies serve a splash animated in JavaScript, which the app does not have.
     '--assets-output=.cache/bootsplash',
   ],
-  {preferLocal: true, stdio: 'inherit'},
+  {stdio: 'inherit'},
 );

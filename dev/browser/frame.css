@@ -34,7 +34,8 @@ body {
 }
 input:focus,
 textarea:focus {
-  outline: 1px solid #666;
+  outline: none;
+  caret-color: #ff7a33;
 }
 
 /* The body is the phone. Its transform keeps the app's sheets inside the frame. */

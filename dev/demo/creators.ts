@@ -1,4 +1,3 @@
-import {colord} from 'colord';
 import {kebabCase} from 'es-toolkit';
 import type {Category} from '../../domain/marketplace/models';
 import {dispatch as marketplace} from '../../functions/src/marketplace/actions';
@@ -52,18 +51,20 @@ export async function seedCreators(server: Server): Promise<void> {
           );
         }
         for (const [place, title] of offerings.entries()) {
-          await creator.does(marketplace, 'saveOffering', {
-            title,
-            category,
-            externalUrl: `${link}/${kebabCase(title)}`,
-            imageUrl: creator.picture(
-              motif,
-              colord(color)
-                .rotate(place * 110)
-                .toHex(),
-              place + 1,
-            ),
-          });
+          await actingAs(server, handle, 4 - place).does(
+            marketplace,
+            'saveOffering',
+            {
+              title,
+              category,
+              externalUrl: `${link}/${kebabCase(title)}`,
+              imageUrl: creator.picture(
+                motif,
+                [color, '#3b6fb5', '#2f8f7b'][place]!,
+                place + 1,
+              ),
+            },
+          );
         }
       },
     ),

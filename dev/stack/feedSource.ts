@@ -9,7 +9,7 @@ type FeedEnvironment = Partial<
 
 const isPro = (league: FeedLeague) => !league.slug.includes('college');
 
-export const leagueSetting = (leagues: FeedLeague[]) =>
+const leagueSetting = (leagues: FeedLeague[]) =>
   leagues.map(({slug, seasons}) => `${slug}:${seasons.at(-1)?.year}`).join();
 
 /** Where development gets its games: a live feed, recordings, or the invented leagues. */

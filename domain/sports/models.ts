@@ -1,5 +1,6 @@
 import type {SeasonKey} from '../ids';
 import type {Counts} from '../stats/counts';
+import type {Outing} from '../stats/gameLog';
 import type {ShotTally} from '../stats/shots';
 import type {Millis} from '../time';
 
@@ -62,6 +63,7 @@ export interface Player extends PlayerBio {
   seasons: string[];
   /** The season whose directory lists her. */
   listedIn: string;
+  latestGame: Outing | null;
 }
 
 export type GameStatus = 'scheduled' | 'live' | 'final' | 'postponed';
@@ -142,15 +144,11 @@ export interface BoxScore extends BoxReport {
   updatedAt: Millis;
 }
 
-export interface StatLine extends Omit<BoxLine, 'shots'>, SeasonKey {
+export interface StatLine extends Counts {
   playerId: string;
   gameId: string;
-  kind: GameKind;
-  tipoffAt: Millis;
-  teamColor: string | null;
-  opponent: string;
-  atHome: boolean;
-  won: boolean;
+  teamId: string;
+  starter: boolean;
 }
 
 export interface Standing {

@@ -95,7 +95,7 @@ export function computeStandings(
 export const formatWinShare = (record: WinLoss) =>
   winShare(record).toFixed(3).replace(/^0/, '');
 
-export const gamesBehind = (leader: WinLoss, record: WinLoss) =>
+const gamesBehind = (leader: WinLoss, record: WinLoss) =>
   (leader.wins - record.wins + (record.losses - leader.losses)) / 2;
 
 export interface TableLine extends WinLoss {

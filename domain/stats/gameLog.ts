@@ -1,6 +1,13 @@
 import {greatest, mean, sort} from 'd3-array';
+import {omit} from 'es-toolkit';
 import {externalIdOf} from '../ids';
-import {sumCounts, unpackCounts, type CountKey, type Counts} from './counts';
+import {
+  sumCounts,
+  unpackCounts,
+  type CountKey,
+  type Counts,
+  type PackedCounts,
+} from './counts';
 import {gamesIn, type LoggedGame, type Phase, type TeamLog} from './teamLog';
 
 export interface Outing extends Omit<LoggedGame, 'lines' | 'against'> {
@@ -8,6 +15,17 @@ export interface Outing extends Omit<LoggedGame, 'lines' | 'against'> {
   won: boolean;
   counts: Counts;
 }
+
+const outingOf = (
+  teamId: string,
+  game: LoggedGame,
+  packed: PackedCounts,
+): Outing => ({
+  ...omit(game, ['lines', 'against']),
+  teamId,
+  won: game.pointsFor > game.pointsAgainst,
+  counts: unpackCounts(packed),
+});
 
 /** Her games, oldest first. */
 export function outingsOf(
@@ -19,16 +37,26 @@ export function outingsOf(
     gamesIn(log).flatMap(game => {
       const line = game.lines.find(([id]) => id === externalIdOf(playerId));
       return line && game.phase === phase
-        ? {
-            ...game,
-            teamId: log.teamId,
-            won: game.pointsFor > game.pointsAgainst,
-            counts: unpackCounts(line[2]),
-          }
+        ? outingOf(log.teamId, game, line[2])
         : [];
     }),
   );
   return sort(outings, outing => outing.tipoffAt);
+}
+
+/** Each player's last game for this team, by the feed's id. */
+export function latestOutings(log: TeamLog) {
+  const last = new Map(
+    gamesIn(log).flatMap(game =>
+      game.lines.map(([id, , counts]) => [id, {game, counts}] as const),
+    ),
+  );
+  return new Map(
+    [...last].map(([id, {game, counts}]) => [
+      id,
+      outingOf(log.teamId, game, counts),
+    ]),
+  );
 }
 
 export const FORM_GAMES = 5;

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
-    flexBasis: 56,
+
     alignItems: 'center',
     gap: 2,
     paddingVertical: space.sm,

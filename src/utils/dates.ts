@@ -20,8 +20,6 @@ export const nearDayName = (at: Millis, now: Millis): string | undefined =>
 export const dayName = (at: Millis, now = Date.now()) =>
   nearDayName(at, now) ?? `${format(at, 'EEE')}, ${shortDate(at, now)}`;
 
-export const dayAndTime = (at: Millis) => `${dayName(at)} · ${timeOfDay(at)}`;
-
 type Tipoff = Pick<GameReport, 'tipoffAt' | 'timeTba'>;
 
 export const tipoffDay = (game: Tipoff, now?: Millis) =>

@@ -28,6 +28,18 @@ async function scrollUp(page, distance = 500) {
   await page.waitForTimeout(120);
 }
 
+/** How many different messages she passes on the way up. */
+async function readToTheTop(page) {
+  const seen = new Set();
+  for (let step = 0; step < 90 && !seen.has('Message 0'); step++) {
+    (await page.text(/^Message \d+$/).allTextContents()).forEach(text =>
+      seen.add(text),
+    );
+    await scrollUp(page);
+  }
+  return seen.size;
+}
+
 async function longPress(page, words) {
   await inRoom(page, words).last().hover();
   await page.mouse.down();
@@ -135,14 +147,25 @@ test('scrolling up reaches all history with no gap, also after missing more than
   await page.context().setOffline(false);
   await expect(inRoom(page, 'Message 259')).toBeInViewport();
 
-  const seen = new Set();
-  for (let step = 0; step < 90 && !seen.has('Message 0'); step++) {
-    (await page.text(/^Message \d+$/).allTextContents()).forEach(text =>
-      seen.add(text),
-    );
-    await scrollUp(page);
-  }
-  expect(seen.size).toBe(260);
+  expect(await readToTheTop(page)).toBe(260);
+});
+
+test('coming back to a room much later shows no gap, and the emoji tray hides no message', async ({
+  open,
+  game,
+}) => {
+  await addHistory(server, game.id, range(10));
+  const page = await open(`/games/${game.id}`);
+  await page.button('Join chat').click();
+  await expect(inRoom(page, 'Message 9')).toBeVisible();
+  await page.button('Back').click();
+  await addHistory(server, game.id, range(10, 130));
+  await page.button('Join chat').click();
+  await expect(inRoom(page, 'Message 129')).toBeInViewport();
+  await page.button('Emoji').click();
+  await expect(page.button('🐐')).toBeVisible();
+  await expect(inRoom(page, 'Message 129')).toBeInViewport();
+  expect(await readToTheTop(page)).toBe(130);
 });
 
 test('the list holds still for a reader who scrolled up, and counts what is new', async ({

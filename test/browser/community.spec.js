@@ -200,14 +200,12 @@ test('the feed pages to its end', async ({open}) => {
   const [model] = await stored('posts', 'authorId', uidOf('new_to_hoops'));
   await Promise.all(
     range(30).map(number =>
-      server.db
-        .doc(`posts/old-${number}`)
-        .set({
-          ...model,
-          id: `old-${number}`,
-          body: `Old post ${number}`,
-          createdAt: 1e12 + Math.floor(number / 7),
-        }),
+      server.db.doc(`posts/old-${number}`).set({
+        ...model,
+        id: `old-${number}`,
+        body: `Old post ${number}`,
+        createdAt: 1e12 + Math.floor(number / 7),
+      }),
     ),
   );
   const page = await open('/community');
@@ -317,7 +315,6 @@ test.describe('the moderator console', () => {
     await page.button(/^Where to watch/).click();
     await pickGame();
     await page.field('Broadcaster').fill('Fan TV');
-    // eslint-disable-next-line no-script-url
     await page.field('Link (optional)').fill('javascript:alert(1)');
     await save('Only web links work here');
     await page.button('Back').click();

@@ -65,10 +65,10 @@ const OUTSIDE = /^https?:\/\/(?!localhost|127\.0\.0\.1)/;
 
 export const test = base.extend({
   /** Opens a link on a new phone. The test fails if that phone logs an error or asks an outside host for anything. */
-  open: async ({browser}, use) => {
+  open: async ({browser}, provide) => {
     const pages = [];
     const faults = [];
-    await use(async (link, options) => {
+    await provide(async (link, options) => {
       const page = withShorthand(await newPhone(browser, options));
       pages.push(page);
       page.on('pageerror', error => faults.push(error.stack));
@@ -101,21 +101,21 @@ export const test = base.extend({
   },
 
   /** A game of the test's own, tipped off at the feed. */
-  game: async ({browser: _}, use) => {
+  game: async ({browser: _}, provide) => {
     const scheduled = (await stored('games', 'status', 'scheduled')).filter(
       ({leagueId}) => leagueId === 'meridian',
     );
     const game = scheduled.at(-1);
     const move = name => pressDevControl(`/controls/games/${game.id}/${name}`);
     await move('tip-off');
-    await use({...game, move, chat: `/games/${game.id}/chat`});
+    await provide({...game, move, chat: `/games/${game.id}/chat`});
     await move('finish');
   },
 
   /** Imports a league beside the invented ones, for this test only. */
-  importLeague: async ({browser: _}, use) => {
+  importLeague: async ({browser: _}, provide) => {
     const leagueIds = [];
-    await use(async (leagueId, feed) => {
+    await provide(async (leagueId, feed) => {
       leagueIds.push(leagueId);
       await runBackfill({...server, feed, leagues: [{leagueId}]});
     });
@@ -157,7 +157,7 @@ export async function cutOff(page, service) {
   return () => page.unroute(isCut);
 }
 
-export async function signInLinkFor(email) {
+async function signInLinkFor(email) {
   const {mailbox} = await (
     await fetch(`${addresses.devServer}/controls`)
   ).json();

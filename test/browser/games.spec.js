@@ -126,6 +126,7 @@ test('search finds a team, with its record, roster and schedule; news opens its 
   const page = await open('/');
   await page.button('Search').click();
   await page.getByRole('searchbox').fill('  FORGE ');
+  await expect(page.text('Austin Larks')).toBeHidden();
   await page.button(/^Pittsburgh Forge MBL/).click();
   await expect(
     page.text(/^\d+–\d+ · \d\w\w in the Eastern Conference$/),
@@ -145,6 +146,28 @@ test('search finds a team, with its record, roster and schedule; news opens its 
   expect(await (await fetch((await opened())[0])).text()).toContain(
     'led the way',
   );
+});
+
+test('Home and Schedule narrow to a followed league or team', async ({
+  open,
+}) => {
+  const page = await open('/onboarding');
+  await page.checkbox(/^HCB/).click();
+  await page.button(/^Continue/).click();
+  await page.checkbox('Austin Larks').click();
+  await page.button('Skip').click();
+  const results = page
+    .getByRole('group', {name: 'Latest results'})
+    .getByRole('button');
+  await page.tab('Larks').click();
+  await expect(results).toContainText(['Larks', 'Larks', 'Larks']);
+  await page.tab('HCB').click();
+  await expect(results.filter({hasNotText: 'Larks'})).toHaveCount(3);
+
+  await page.goto('/schedule?day=2001-01-01');
+  await page.choice('Following').click();
+  await page.button(/^Next: /).click();
+  await expect(page.button(/Final/)).toContainText(['Larks']);
 });
 
 test('Home works with 200 follows', async ({open, game}) => {

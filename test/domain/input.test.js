@@ -30,7 +30,6 @@ describe('links', () => {
     expect(linkField.parse(typed)).toBe(link);
   });
 
-  // eslint-disable-next-line no-script-url
   test.each([
     'javascript:alert(1)',
     ' JavaScript:1',

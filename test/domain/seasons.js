@@ -52,9 +52,7 @@ const totals = fc
     fta: c.ftm + c.missedFrees,
   }));
 
-export const anySeason = fc
-  .array(totals, {maxLength: 24, size: 'max'})
-  .map(seasonOf);
+const anySeason = fc.array(totals, {maxLength: 24, size: 'max'}).map(seasonOf);
 
 export const forAnySeason = check =>
   fc.assert(

@@ -140,13 +140,13 @@ test('a game’s life: room, tip-off, final, then standings and stats', async ()
     (await world.read('standings/test_2030')).rows.map(row => row.streak),
   ).toEqual(['W1', 'L1']);
   expect(await world.read('statLines/test_1_x')).toMatchObject({
+    gameId: 'test_1',
     pts: 20,
-    won: true,
-    opponent: 'B',
   });
   expect(await world.read('players/test_x')).toMatchObject({
     teamId: 'test_A',
     seasons: ['2030'],
+    latestGame: {won: true, opponent: 'B', counts: {pts: 20}},
   });
   expect(await pointsOf('test_x')).toBe(20);
 });

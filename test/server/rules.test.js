@@ -159,14 +159,12 @@ test.each(DOCUMENTS)('%s', async (path, data, readers, deleters) => {
   expect(await whoCan(db => db.doc(path).get())).toEqual(readers);
   expect(
     await whoCan(db =>
-      db
-        .doc(path)
-        .update({
-          role: 'moderator',
-          hidden: false,
-          status: 'approved',
-          counts: {like: 9},
-        }),
+      db.doc(path).update({
+        role: 'moderator',
+        hidden: false,
+        status: 'approved',
+        counts: {like: 9},
+      }),
     ),
   ).toEqual([]);
   expect(await whoCan(db => db.doc(`${path}2`).set(data))).toEqual([]);

@@ -24,7 +24,7 @@ const STATES = {
 
 for (const viewport of VIEWPORTS) {
   async function capture(page, name) {
-    await page.waitForTimeout(500);
+    await page.waitForTimeout(1000);
     await page.screenshot({path: `screenshots/${viewport.width}/${name}.png`});
     const {violations} = await new AxeBuilder({page})
       .exclude('#panel')

@@ -20,7 +20,7 @@ export type GameEdit = (stored: GameRecord | null) => GameRecord | null;
 const statLineDocs = (record: GameRecord | null) =>
   new Map(
     record?.game.hasFinalBoxScore
-      ? statLinesOf(record.game, record.box?.lines ?? []).map(line => [
+      ? statLinesOf(record.game.id, record.box?.lines ?? []).map(line => [
           statLineId(line.gameId, line.playerId),
           line,
         ])

@@ -19,6 +19,7 @@ const newcomer = (id: string, season: string) => ({
   leagueId: leagueOf(id),
   listedIn: season,
   seasons: [],
+  latestGame: null,
   onRoster: false,
   heightCm: null,
   birthDate: null,
@@ -30,16 +31,24 @@ export const withAppearance =
   (
     id: string,
     identity: PlayerIdentity,
-    teamId: string,
+    outing: Outing,
     season: string,
   ): PlayerEdit =>
   stored => {
     const seasons = union(stored?.seasons ?? [], [season])
       .sort()
       .reverse();
-    return stored && (stored.onRoster || seasons[0] !== season)
-      ? {...stored, seasons}
-      : {...(stored ?? newcomer(id, season)), ...identity, teamId, seasons};
+    if (stored && seasons[0] !== season) {
+      return {...stored, seasons};
+    }
+    const known = stored?.onRoster
+      ? stored
+      : {
+          ...(stored ?? newcomer(id, season)),
+          ...identity,
+          teamId: outing.teamId,
+        };
+    return {...known, seasons, latestGame: outing};
   };
 
 export const onRoster =
@@ -67,7 +76,11 @@ export async function readPlayerChanges(
     changed.forEach(player =>
       transaction.set(doc(server, 'players', player.id), player),
     );
-    const byDirectory = groups(changed, ({leagueId, listedIn}) =>
+    const relisted = changed.filter(player => {
+      const before = stored.get(player.id);
+      return !before || packListing(before) !== packListing(player);
+    });
+    const byDirectory = groups(relisted, ({leagueId, listedIn}) =>
       seasonId({leagueId, season: listedIn}),
     );
     for (const [id, listed] of byDirectory) {

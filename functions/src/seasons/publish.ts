@@ -6,6 +6,7 @@ import {
   computeStandings,
   PLAYOFF_SPOTS,
 } from '../../../domain/sports/standings';
+import {latestOutings} from '../../../domain/stats/gameLog';
 import {Season} from '../../../domain/stats/season';
 import {
   joinTable,
@@ -27,18 +28,24 @@ import {tableParts} from './cards';
 import {readPlayerChanges, withAppearance} from './players';
 
 function appearancesIn(key: SeasonKey, tables: SeasonTable[], logs: TeamLog[]) {
-  const logsByTeam = new Map(logs.map(log => [log.teamId, log]));
+  const logsByTeam = new Map(
+    logs.map(log => [
+      log.teamId,
+      {players: log.players, latest: latestOutings(log)},
+    ]),
+  );
   const newestFirst = [...tables].reverse().flatMap(table => table.players);
   return new Map(
     uniqBy(newestFirst, player => player.id).flatMap(({id, stints}) => {
       const teamId = leagueScopedId(key.leagueId, stints.at(-1)?.team ?? '');
-      const identity = logsByTeam.get(teamId)?.players?.[id];
+      const log = logsByTeam.get(teamId);
+      const [identity, outing] = [log?.players?.[id], log?.latest.get(id)];
       const playerId = leagueScopedId(key.leagueId, id);
-      return identity
+      return identity && outing
         ? [
             [
               playerId,
-              withAppearance(playerId, identity, teamId, key.season),
+              withAppearance(playerId, identity, outing, key.season),
             ] as const,
           ]
         : [];

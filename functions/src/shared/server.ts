@@ -22,7 +22,7 @@ export const serverOf = (app: App, mediaPrefix: string): Server => ({
   mediaPrefix,
 });
 
-export const causeOf = (error: unknown) =>
+const causeOf = (error: unknown) =>
   error instanceof Error ? error.message : String(error);
 
 /** Runs one step of a larger job, so that its failure is logged and the rest go on. */

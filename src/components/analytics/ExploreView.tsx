@@ -7,7 +7,8 @@ import {
   type Dot,
 } from '../../../domain/stats/explore';
 import type {Season} from '../../../domain/stats/season';
-import {formatValue} from '../../../domain/stats/stat';
+import {formatValue, type Stat} from '../../../domain/stats/stat';
+import {dotted} from '../../../domain/text';
 import {useFollows} from '../../hooks/account/useFollows';
 import {
   choose,
@@ -32,6 +33,9 @@ import {explainStat} from './StatExplainer';
 import {StatsThrough} from './StatsThrough';
 
 const AXES = {up: 'Up', across: 'Across'} as const;
+
+const withUnit = (stat: Stat, value: number) =>
+  `${formatValue(stat.format, value)} ${stat.short.replace('%', '')}`;
 
 function AxisRow({axis, season}: {axis: keyof typeof AXES; season: Season}) {
   const stat = useAnalyticsChoices(choices => choices[axis]);
@@ -88,7 +92,11 @@ export function ExploreView({season}: {season: Season}) {
     <PlayerRow
       key={player.id}
       player={player}
-      detail={`${player.team.abbreviation} · ${formatValue(across.format, x)} ${across.short} · ${formatValue(up.format, y)} ${up.short}`}
+      detail={dotted(
+        player.team.abbreviation,
+        withUnit(across, x),
+        withUnit(up, y),
+      )}
       followed={followed.has(player.id)}
       trailing={<ChevronRight size={18} color={colors.muted} />}
       onPress={() => openPlayer(player.id)}

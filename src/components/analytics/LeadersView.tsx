@@ -54,7 +54,7 @@ export function LeadersView({season}: {season: Season}) {
       header={header}
       startsOverOn={JSON.stringify([season.key, filter])}
       empty={<NobodyQualifies />}
-      row={({player, place, value}) => (
+      renderRow={({player, place, value}) => (
         <PlayerRow
           player={player}
           place={place}

@@ -55,7 +55,7 @@ export function TeamsView({season}: {season: Season}) {
       of={loaded(teamsRankedBy(season, stat))}
       header={header}
       empty={<NobodyQualifies />}
-      row={({side, place, value}) => (
+      renderRow={({side, place, value}) => (
         <ListRow
           title={side.team.name}
           detail={teamSummary(season, side)}

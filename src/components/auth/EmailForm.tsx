@@ -31,7 +31,11 @@ export function EmailForm({
     submit: typed => onSubmit(typed.email),
   });
   return (
-    <FormScreen form={form} leavesFreely submitLabel={submitLabel}>
+    <FormScreen
+      form={form}
+      leavesFreely
+      submitLabel={submitLabel}
+      alternative={children}>
       <Welcome title={title} text={text} />
       {problem ? <Notice text={problem} /> : null}
       <TextField
@@ -45,7 +49,6 @@ export function EmailForm({
         enterKeyHint="send"
         onSubmitEditing={form.submitForm}
       />
-      {children}
     </FormScreen>
   );
 }

@@ -7,9 +7,12 @@ import type {
 } from 'react-native';
 import {SECOND, type Millis} from '../../../domain/time';
 import {showToast} from '../../hooks/app/toast';
+import {useSteady} from '../../hooks/app/useSteady';
 import type {RoomMessages} from '../../hooks/chat/useRoomMessages';
 
 const NEAR_THE_END = 60;
+// For a moment after rows are added above, FlashList holds its place against any scroll.
+const LIST_SETTLES_IN = 200;
 const HIGHLIGHT_FOR = 2 * SECOND;
 
 /** Follows the newest message until she scrolls up, and then holds still and counts what she is missing. */
@@ -40,6 +43,15 @@ export function useTimelineScroll<Row>({
     }
   }, [feed, isFollowing, newest]);
 
+  const scrollTo = useSteady((id: string) => {
+    const index = messages.findIndex(message => message.id === id);
+    if (index < 0) {
+      showToast('That message is no longer here.');
+    } else {
+      list.current?.scrollToIndex({index, viewPosition: 0.4});
+    }
+  });
+
   const lastSentId = unsent.at(-1)?.clientId;
   useEffect(() => {
     if (lastSentId) {
@@ -57,7 +69,6 @@ export function useTimelineScroll<Row>({
     if (!soughtId) {
       return;
     }
-    const index = messages.findIndex(message => message.id === soughtId);
     const isLoaded = feed.store
       .getState()
       .messages?.some(message => message.id === soughtId);
@@ -66,13 +77,9 @@ export function useTimelineScroll<Row>({
       return;
     }
     setSoughtId(undefined);
-    if (index < 0) {
-      showToast('That message is no longer here.');
-    } else {
-      setHighlightedId(soughtId);
-      list.current?.scrollToIndex({index, viewPosition: 0.4});
-    }
-  }, [feed, hasOlder, loadOlder, messages, soughtId]);
+    setHighlightedId(soughtId);
+    setTimeout(() => scrollTo(soughtId), LIST_SETTLES_IN);
+  }, [feed, hasOlder, loadOlder, messages, scrollTo, soughtId]);
 
   useEffect(() => {
     if (highlightedId) {

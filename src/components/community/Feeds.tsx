@@ -28,7 +28,7 @@ function Posts(props: {
       {...props}
       keyExtractor={post => post.id}
       getItemType={post => post.type}
-      row={post => <PostCard post={post} />}
+      renderRow={post => <PostCard post={post} />}
       contentContainerStyle={styles.clearOfButton}
     />
   );

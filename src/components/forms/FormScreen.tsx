@@ -15,8 +15,10 @@ interface FormScreenProps<Values> {
   /** For a form whose draft is saved, or too short to matter. Others ask before leaving. */
   leavesFreely?: boolean;
   action?: ReactNode;
-  /** In place of submitting at once. */
-  onSubmit?(): void;
+  /** For a form that destroys something: what to ask before it is submitted. */
+  warning?: {title: string; text: string; confirmLabel: string};
+  /** Another way forward, under the main button. */
+  alternative?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,7 +28,8 @@ export function FormScreen<Values>({
   submitLabel,
   leavesFreely,
   action,
-  onSubmit = form.submitForm,
+  warning,
+  alternative,
   children,
 }: FormScreenProps<Values>) {
   const navigation = useNavigation();
@@ -47,7 +50,17 @@ export function FormScreen<Values>({
           A field above needs fixing.
         </Caption>
       )}
-      <Button label={submitLabel} busy={form.isSubmitting} onPress={onSubmit} />
+      <Button
+        label={submitLabel}
+        busy={form.isSubmitting}
+        kind={warning ? 'danger' : 'primary'}
+        onPress={() =>
+          warning
+            ? askFirst({...warning, onConfirm: form.submitForm})
+            : form.submitForm()
+        }
+      />
+      {alternative}
     </Footer>
   );
   return (

@@ -35,7 +35,7 @@ function GameChooser({onPick}: {onPick(game: Game): void}) {
             label="Search this day’s games"
             items={all}
             textOf={matchupOf}
-            row={row}
+            renderRow={row}
           />
         )}
       </Loaded>

@@ -120,7 +120,7 @@ export function DayOfGames({
             empty={
               <NoGamesThatDay day={day} scope={scope} onJump={onDayChange} />
             }
-            row={slice =>
+            renderRow={slice =>
               'game' in slice ? (
                 <CardSlice last={slice.last}>
                   <GameRow game={slice.game} />

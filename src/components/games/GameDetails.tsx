@@ -68,7 +68,7 @@ function TopPerformers({
   const navigation = useNavigation();
   return (
     <Section title="Top performers">
-      <Row top>
+      <Row top wrap style={styles.tiles}>
         {[away, home].map(team => {
           const line = topPerformer(lines, team.id);
           const playerId = line?.playerId;
@@ -166,5 +166,6 @@ export function GameAccount(matchup: Matchup) {
 
 const styles = StyleSheet.create({
   quarters: {paddingVertical: space.xs},
-  tile: {flex: 1},
+  tiles: {rowGap: space.sm},
+  tile: {flexGrow: 1, flexBasis: 170},
 });

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {homeLeadOf, isUpcoming} from '../../../domain/sports/gameStatus';
 import {matchupOf, statusLabel, TEAM_TBD} from '../../../domain/sports/labels';
 import type {Game} from '../../../domain/sports/models';
+import {useIsCramped} from '../../hooks/app/useIsCramped';
 import {colors, space} from '../../styles/tokens';
 import {tipoffDay} from '../../utils/dates';
 import {Crest} from '../ui/Avatar';
@@ -18,17 +19,22 @@ function Side({game, side}: {game: Game; side: 'home' | 'away'}) {
   const isAway = side === 'away';
   const margin =
     game.status === 'final' ? homeLeadOf(game) * (isAway ? -1 : 1) : 0;
-  return (
+  const isCramped = useIsCramped();
+  const name = {
+    children: team?.shortName ?? TEAM_TBD,
+    lines: 2,
+    weight: margin > 0 ? 'bold' : 'regular',
+    tone: margin < 0 ? 'muted' : 'primary',
+  } as const;
+  return isCramped ? (
+    <Stack fill centered>
+      <Crest team={team} />
+      <Text {...name} size="caption" align="center" />
+    </Stack>
+  ) : (
     <Row fill style={isAway && styles.mirrored}>
       <Crest team={team} />
-      <Text
-        fill
-        lines={2}
-        align={isAway ? 'right' : undefined}
-        weight={margin > 0 ? 'bold' : 'regular'}
-        tone={margin < 0 ? 'muted' : 'primary'}>
-        {team?.shortName ?? TEAM_TBD}
-      </Text>
+      <Text {...name} fill align={isAway ? 'right' : undefined} />
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import {FlashList} from '@shopify/flash-list';
 import {StyleSheet} from 'react-native';
 import type {ListedPlayer} from '../../../domain/sports/directory';
 import {useRead} from '../../hooks/app/useRead';
-import {latestLineRead} from '../../services/sports/leagues';
+import {playerRead} from '../../services/sports/leagues';
 import {PAGE_EDGE, space} from '../../styles/tokens';
 import {shortDate} from '../../utils/dates';
 import {LineTile} from '../games/LineTile';
@@ -12,16 +12,21 @@ import {Stack} from '../ui/Layout';
 
 function LatestLine({player}: {player: ListedPlayer}) {
   const navigation = useNavigation();
-  const {data: lines} = useRead(latestLineRead(player.id), {live: true});
-  const line = lines?.[0];
+  const stored = useRead(playerRead(player.id), {live: true}).data;
+  const team = useEveryone().data?.teams.get(player.teamId);
+  const line = stored?.latestGame;
   const result =
     line &&
     `${line.won ? 'W' : 'L'} ${line.atHome ? 'vs' : 'at'} ${line.opponent} · ${shortDate(line.tipoffAt)}`;
   return (
     <LineTile
-      line={line ?? {name: player.name, photoUrl: null}}
-      color={line?.teamColor ?? null}
-      detail={result ?? (lines ? 'No games yet' : 'Latest game')}
+      line={{
+        ...line?.counts,
+        name: player.name,
+        photoUrl: stored?.photoUrl ?? null,
+      }}
+      color={team?.color ?? null}
+      detail={result ?? (stored ? 'No games yet' : 'Latest game')}
       style={styles.tile}
       onPress={() => navigation.navigate('Player', {playerId: player.id})}
     />

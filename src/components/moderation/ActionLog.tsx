@@ -61,7 +61,7 @@ export function ActionLog() {
           text="Whatever a moderator does is listed here."
         />
       }
-      row={entry => <LogRow entry={entry} />}
+      renderRow={entry => <LogRow entry={entry} />}
     />
   );
 }

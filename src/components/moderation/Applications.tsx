@@ -93,7 +93,7 @@ export const Applications = () => (
         text="New ones show here as they come in."
       />
     }
-    row={creator => <ApplicationCard creator={creator} />}
+    renderRow={creator => <ApplicationCard creator={creator} />}
   />
 );
 

@@ -114,7 +114,7 @@ export function ReportQueue() {
         />
       }
       keyExtractor={({key}) => key}
-      row={({reports, latest}) => (
+      renderRow={({reports, latest}) => (
         <CaseCard reports={reports} latest={latest} />
       )}
     />

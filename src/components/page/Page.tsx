@@ -56,7 +56,7 @@ interface ListPageProps<Item> extends Pick<
   'keyExtractor' | 'getItemType' | 'numColumns' | 'contentContainerStyle'
 > {
   of: Paged<Item>;
-  row(item: Item, index: number): ReactElement | null;
+  renderRow(item: Item, index: number): ReactElement | null;
   header?: ReactNode;
   empty: ReactElement | null;
   footer?: ReactNode;
@@ -67,7 +67,7 @@ interface ListPageProps<Item> extends Pick<
 /** A screen's body where it is a list that may be long. */
 export function ListPage<Item>({
   of,
-  row,
+  renderRow,
   header,
   empty,
   footer,
@@ -85,7 +85,7 @@ export function ListPage<Item>({
     <FlashList
       ref={ref}
       data={of.data}
-      renderItem={({item, index}) => row(item, index)}
+      renderItem={({item, index}) => renderRow(item, index)}
       ListHeaderComponent={<Stack gap="sm">{header}</Stack>}
       ListEmptyComponent={of.data ? empty : <NotLoaded of={of} />}
       ListFooterComponent={

@@ -95,19 +95,11 @@ interface ScreenProps {
   tint?: string | null;
   /** Stays above the keyboard. */
   footer?: ReactNode;
-  onBack?(): void;
   children: ReactNode;
 }
 
 /** A screen that is pushed over the tabs. */
-export function Screen({
-  title,
-  action,
-  tint,
-  footer,
-  onBack,
-  children,
-}: ScreenProps) {
+export function Screen({title, action, tint, footer, children}: ScreenProps) {
   const navigation = useNavigation();
   const {bottom} = useSafeAreaInsets();
   const header = (
@@ -117,7 +109,7 @@ export function Screen({
         tone="primary"
         size={26}
         label="Back"
-        onPress={onBack ?? navigation.goBack}
+        onPress={navigation.goBack}
       />
       <Row fill centered>
         {typeof title === 'string' ? (

@@ -56,7 +56,7 @@ export function PickerList<Value>(picking: Picking<Value>) {
       label="Search"
       items={picking.choices}
       textOf={textOf}
-      row={choice => <ChoiceRow {...picking} choice={choice} />}
+      renderRow={choice => <ChoiceRow {...picking} choice={choice} />}
     />
   );
 }

@@ -111,7 +111,7 @@ export function StandingsView({
         footer={
           table.data && <Caption>{legend.filter(Boolean).join(' ')}</Caption>
         }
-        row={slice =>
+        renderRow={slice =>
           'line' in slice ? (
             <CardSlice last={slice.last}>
               <StandingRow

@@ -1,7 +1,10 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useIsCramped} from '../../hooks/app/useIsCramped';
 import {colors, radius, space} from '../../styles/tokens';
 import {Tap} from './Tap';
 import {Text} from './Text';
+
+const ROOM_FOR_LETTERS = 28;
 
 interface PillSwitchProps<Value extends string> {
   /** Each value with its label, in order. */
@@ -16,6 +19,8 @@ export function PillSwitch<Value extends string>({
   onChange,
 }: PillSwitchProps<Value>) {
   const entries = Object.entries(options) as [Value, string][];
+  const isTight =
+    useIsCramped() && Object.values(options).join('').length > ROOM_FOR_LETTERS;
   return (
     <View style={styles.track}>
       <ScrollView
@@ -33,8 +38,14 @@ export function PillSwitch<Value extends string>({
                 aria-selected={isActive}
                 onPress={() => onChange(option)}
                 style={styles.option}>
-                <View style={[styles.pill, isActive && styles.active]}>
+                <View
+                  style={[
+                    styles.pill,
+                    isTight && styles.tight,
+                    isActive && styles.active,
+                  ]}>
                   <Text
+                    size={isTight ? 'caption' : 'body'}
                     weight="medium"
                     tone={isActive ? 'onButton' : 'muted'}
                     lines={1}>
@@ -66,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderRadius: radius.switch - space.xs,
   },
+  tight: {paddingHorizontal: space.xs},
   active: {backgroundColor: colors.button},
 });

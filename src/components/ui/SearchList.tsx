@@ -14,7 +14,7 @@ interface SearchListProps<Item> {
   label: string;
   items: readonly Item[];
   textOf(item: NoInfer<Item>): string;
-  row(item: Item): ReactElement;
+  renderRow(item: Item): ReactElement;
   columns?: number;
   autoFocus?: boolean;
 }
@@ -23,7 +23,7 @@ export function SearchList<Item>({
   label,
   items,
   textOf,
-  row,
+  renderRow,
   columns,
   autoFocus,
 }: SearchListProps<Item>) {
@@ -79,9 +79,9 @@ export function SearchList<Item>({
       ) : (
         <FlashList
           data={found}
-          extraData={row}
+          extraData={renderRow}
           numColumns={columns}
-          renderItem={({item}) => row(item)}
+          renderItem={({item}) => renderRow(item)}
           maintainVisibleContentPosition={{disabled: true}}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}

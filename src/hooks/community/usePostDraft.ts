@@ -47,7 +47,11 @@ export const draftOf = (post: Post): PostDraft =>
 export function useOpenComposer(): (start: Partial<PostDraft>) => void {
   const navigation = useNavigation();
   return useSignInGate('compose', 'post', (start: Partial<PostDraft>) => {
-    usePostDraft.setState(start);
+    const {startAt} = usePostDraft.getState();
+    usePostDraft.setState({
+      startAt: startAt > Date.now() ? startAt : blankDraft().startAt,
+      ...start,
+    });
     navigation.navigate('Composer');
   });
 }

@@ -29,7 +29,7 @@ export function GlossaryScreen() {
               label="Search stats"
               items={ENTRIES}
               textOf={textOf}
-              row={stat => (
+              renderRow={stat => (
                 <ListRow
                   title={stat.name}
                   detail={stat.meaning}

@@ -6,7 +6,6 @@ import {Footer, Screen} from '../../components/page/Screen';
 import {Button} from '../../components/ui/Button';
 import {Stack} from '../../components/ui/Layout';
 import {NotLoaded} from '../../components/ui/States';
-import {Caption} from '../../components/ui/Text';
 import {useSignIn} from '../../hooks/account/useSignIn';
 import {useSignInIntent} from '../../hooks/account/useSignInGate';
 import {useViewer} from '../../hooks/account/useViewer';
@@ -75,14 +74,11 @@ export function SignInScreen({
       submitLabel={step.problem ? 'Send a new link' : 'E-mail me a link'}
       onSubmit={sendLink}>
       {continueWithApple && (
-        <>
-          <Caption align="center">or</Caption>
-          <Button
-            kind="secondary"
-            label="Continue with Apple"
-            onPress={continueWithApple}
-          />
-        </>
+        <Button
+          kind="secondary"
+          label="Continue with Apple"
+          onPress={continueWithApple}
+        />
       )}
     </EmailForm>
   );

@@ -33,7 +33,7 @@ export function NewsScreen() {
             text="They arrive through the day. Pull down to check again."
           />
         }
-        row={story => <StoryRow story={story} />}
+        renderRow={story => <StoryRow story={story} />}
       />
     </Screen>
   );

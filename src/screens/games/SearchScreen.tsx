@@ -18,7 +18,7 @@ export function SearchScreen() {
               label="Search teams and players"
               items={subjects}
               textOf={searchTextOf}
-              row={subject => (
+              renderRow={subject => (
                 <SubjectRow
                   subject={subject}
                   followed={followed.has(subject.targetId)}

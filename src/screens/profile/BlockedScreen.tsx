@@ -47,7 +47,7 @@ export function BlockedScreen() {
                 text="Block from the menu on any post, comment or message."
               />
             }
-            row={block => <BlockedFan block={block} />}
+            renderRow={block => <BlockedFan block={block} />}
           />
         </Screen>
       )}

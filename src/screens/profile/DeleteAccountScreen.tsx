@@ -3,7 +3,6 @@ import {DELETED_USER} from '../../../domain/account/models';
 import {accountApi} from '../../../domain/api/account';
 import {CheckField} from '../../components/forms/Field';
 import {FormScreen} from '../../components/forms/FormScreen';
-import {askFirst} from '../../components/sheets/menus';
 import {Text} from '../../components/ui/Text';
 import {useAccountExits} from '../../hooks/account/useAccountExits';
 import {showToast} from '../../hooks/app/toast';
@@ -21,20 +20,18 @@ export function DeleteAccountScreen() {
       showToast('Your account is deleted.');
     },
   });
-  const confirm = () =>
-    askFirst({
-      title: 'Delete your account for good?',
-      text: 'This can’t be undone.',
-      confirmLabel: 'Delete',
-      onConfirm: form.submitForm,
-    });
+  const warning = {
+    title: 'Delete your account for good?',
+    text: 'This can’t be undone.',
+    confirmLabel: 'Delete',
+  };
   return (
     <FormScreen
       form={form}
       leavesFreely
       title="Delete account"
       submitLabel="Delete my account"
-      onSubmit={confirm}>
+      warning={warning}>
       <Text size="lead" tone="body">
         This removes your profile, photo, follows, reactions, RSVPs, blocks and
         creator page, and frees your handle.

@@ -35,7 +35,7 @@ export function FollowingScreen() {
             action={{...followMore, label: 'Follow teams'}}
           />
         }
-        row={subject => (
+        renderRow={subject => (
           <Row>
             <Stack fill>
               <SubjectRow subject={subject} />

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {sort} from 'd3-array';
 import {useMemo, useState} from 'react';
 import {leagueOf} from '../../../domain/ids';
@@ -79,7 +79,7 @@ function Choices({
       items={choices}
       textOf={searchTextOf}
       columns={type === 'team' ? 3 : 1}
-      row={row}
+      renderRow={row}
     />
   );
 }
@@ -94,6 +94,13 @@ export function OnboardingScreen() {
   const isLast = index === STEPS.length - 1;
   const finish = () =>
     navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
+
+  // Going back, by the header or Android's button, undoes one step.
+  usePreventRemove(index > 0, ({data: {action}}) =>
+    action.type === 'NAVIGATE'
+      ? navigation.dispatch(action)
+      : setIndex(index - 1),
+  );
 
   const progress = (
     <>
@@ -117,8 +124,7 @@ export function OnboardingScreen() {
     <Screen
       title={progress}
       action={<Button kind="plain" label="Skip" onPress={finish} />}
-      footer={footer}
-      onBack={index ? () => setIndex(index - 1) : undefined}>
+      footer={footer}>
       <Stack fill inset gap="md">
         <Stack gap="xs">
           <Title>{title}</Title>

@@ -41,7 +41,7 @@ export function MarketplaceScreen({
         of={usePages(creatorPages(category))}
         numColumns={2}
         startsOverOn={category}
-        row={creator => <CreatorTile creator={creator} />}
+        renderRow={creator => <CreatorTile creator={creator} />}
         empty={
           <Empty
             icon={Store}

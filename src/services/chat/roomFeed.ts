@@ -152,8 +152,10 @@ export function createRoomFeed(db: Firestore, gameId: string) {
         .filter(({type}) => type !== 'removed');
       unconfirmed.push(...changes.map(change => plain<Message>(change.doc)));
       if (!snapshot.metadata.fromCache) {
-        const changed = unconfirmed;
         const last = snapshot.docs.at(-1);
+        // The cache opens with the window of her last visit, which may not reach this one.
+        const inWindow = new Set(snapshot.docs.map(one => one.id));
+        const changed = unconfirmed.filter(message => inWindow.has(message.id));
         unconfirmed = [];
         inTurn = inTurn.then(() =>
           takeIn(changed, last && plain(last), snapshot.size === CHAT_PAGE),

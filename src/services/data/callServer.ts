@@ -31,5 +31,3 @@ export const callerOf =
     });
     return data as ResultOf<ActionOf<Area, Name>>;
   };
-
-export type CallServer = ReturnType<typeof callerOf>;

@@ -1,4 +1,4 @@
-import {limit, orderBy, where} from 'firebase/firestore';
+import {where} from 'firebase/firestore';
 import {seasonId, type SeasonKey} from '../../../domain/ids';
 import {tableId, type TableKey} from '../../../domain/stats/seasonTable';
 import {docRead, queryRead} from '../data/read';
@@ -17,15 +17,6 @@ export const rosterRead = (teamId: string) =>
     `roster ${teamId}`,
     where('teamId', '==', teamId),
     where('onRoster', '==', true),
-  );
-
-export const latestLineRead = (playerId: string) =>
-  queryRead(
-    'statLines',
-    `latest ${playerId}`,
-    where('playerId', '==', playerId),
-    orderBy('tipoffAt', 'desc'),
-    limit(1),
   );
 
 export const seasonTableRead = (key: TableKey) =>

@@ -1,6 +1,6 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {TEST_PORT_OFFSET} from '../../dev/addresses.ts';
+import {TEST_PORT_OFFSET} from '../../dev/addresses';
 
 /** Starts `npm run dev` on the test ports, and resolves once it says that it is ready. */
 export async function launchDev({flags = [], env = {}}) {

@@ -1,6 +1,6 @@
 import {spawnSync} from 'node:child_process';
-import {runCommand} from '../tools/runCommand.ts';
-import {launchDev} from './support/launchDev.mjs';
+import {runCommand} from '../tools/runCommand';
+import {launchDev} from './support/launchDev';
 
 const SUITES = {
   test: {
@@ -17,7 +17,7 @@ const SUITES = {
   },
 };
 
-await runCommand(async () => {
+runCommand(async () => {
   const {stack, commands} = SUITES[process.argv[2]];
   const dev = await launchDev(stack);
   const failed = commands.filter(
