@@ -5,8 +5,13 @@ const NEVER_SHIPPED = {
   group: ['**/dev/**', '**/test/**', '**/bench/**', '**/tools/**'],
   message: 'Nothing that ships imports development code.',
 };
+const TIME_ZONES = {
+  group: ['@date-fns/tz'],
+  message: 'Hermes lacks the part of Intl that this needs.',
+};
 const NOT_IN_THE_APP = [
   NEVER_SHIPPED,
+  TIME_ZONES,
   {
     group: ['**/functions/src/**'],
     message: 'Share code with the server through domain/.',
@@ -113,6 +118,7 @@ module.exports = {
       ['domain/**'],
       [
         NEVER_SHIPPED,
+        TIME_ZONES,
         {
           group: ['../**/src/**', 'react*', 'firebase*'],
           message: 'domain/ is pure TypeScript.',

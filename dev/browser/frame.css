@@ -38,6 +38,16 @@ textarea:focus {
   caret-color: #ff7a33;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout and is not drawn. In a browser the
+ * navigator removes its layout, which makes its lists forget their place and draw every row.
+ */
+#app div[style*='display: none'],
+#app div[style*='z-index: -1'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* The body is the phone. Its transform keeps the app's sheets inside the frame. */
 @media (min-width: 900px) {
   html {

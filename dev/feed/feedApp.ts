@@ -2,7 +2,7 @@ import {extent, sort} from 'd3-array';
 import {memoize} from 'es-toolkit';
 import {Hono} from 'hono';
 import {HTTPException} from 'hono/http-exception';
-import {feedDay} from '../../domain/sports/days';
+import {feedDay} from '../../functions/src/feed/feedDay';
 import {feedDate, type FeedLeague, type FeedSeason} from './format';
 import {articlesOf, storyPage} from './stories';
 

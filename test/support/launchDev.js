@@ -12,6 +12,7 @@ export async function launchDev({flags = [], env = {}}) {
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
+  process.once('exit', () => dev.kill('SIGINT'));
   const exited = once(dev, 'exit');
   await new Promise((resolve, reject) => {
     dev.stdout.on('data', text => text.includes('is ready') && resolve());

@@ -1,4 +1,4 @@
-import {feedDay} from '../../domain/sports/days';
+import {feedDay} from '../../functions/src/feed/feedDay';
 import {line, team, TIPOFF} from './builders';
 
 /** A Feed whose answers a test writes, for states that neither the simulator nor the recordings reach. */

@@ -1,5 +1,6 @@
 import {groups, range, sort} from 'd3-array';
-import {feedDayStart, shiftDay, type Day} from '../../../domain/sports/days';
+import {shiftDay, type Day} from '../../../domain/sports/days';
+import {feedDayStart} from '../../../functions/src/feed/feedDay';
 import type {Counts} from '../../../domain/stats/counts';
 import {HOUR} from '../../../domain/time';
 import {

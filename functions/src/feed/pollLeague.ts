@@ -1,5 +1,5 @@
 import {chunk, isEqual, uniq} from 'es-toolkit';
-import {feedDay, feedDayStart} from '../../../domain/sports/days';
+import {feedDay, feedDayStart} from './feedDay';
 import {
   advanceGame,
   applyClock,

@@ -8,6 +8,7 @@ import type {
   PlayerBio,
   PlayerIdentity,
 } from '../../../domain/sports/models';
+import type {Outing} from '../../../domain/stats/gameLog';
 import type {Server} from '../shared/server';
 import {collection, doc, readByIds} from '../shared/store';
 

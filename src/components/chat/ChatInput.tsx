@@ -7,7 +7,7 @@ import {MAX_CHARACTERS} from '../../../domain/limits';
 import type {CardRequest} from '../../../domain/stats/cards';
 import {useSignInGate} from '../../hooks/account/useSignInGate';
 import {useViewer} from '../../hooks/account/useViewer';
-import {newClientId, useDraft} from '../../hooks/app/drafts';
+import {newClientId, readDraft, setDraft} from '../../hooks/app/drafts';
 import {tryWrite} from '../../hooks/app/toast';
 import {useSteady} from '../../hooks/app/useSteady';
 import {useSendMessage} from '../../hooks/chat/useOutbox';
@@ -36,7 +36,6 @@ export const ChatInput = memo(function OpenRoomInput({
 }) {
   const gameId = room.id;
   const {user} = useViewer();
-  const [draft, setDraft] = useDraft(gameId);
   const [problem, setProblem] = useState<string>();
   const [showsTray, setShowsTray] = useState(false);
   const quote = useQuoting(gameId);
@@ -49,7 +48,7 @@ export const ChatInput = memo(function OpenRoomInput({
     const {data, error} = chatApi.send.input.safeParse({
       gameId,
       clientId: newClientId(),
-      text: isDraft ? draft : (cheer ?? ''),
+      text: isDraft ? readDraft(gameId) : (cheer ?? ''),
       card,
     });
     setProblem(error?.issues[0]?.message);
@@ -57,7 +56,7 @@ export const ChatInput = memo(function OpenRoomInput({
       sendMessage({...data, quote: isDraft ? quote : null});
     }
     if (data && isDraft) {
-      setDraft('');
+      setDraft(gameId, '');
       setQuoting(gameId, null);
     }
   });
@@ -70,10 +69,11 @@ export const ChatInput = memo(function OpenRoomInput({
     useRoomExtras(room, card => send({card})),
   );
   const cheer = useSteady((emoji: string) => send({cheer: emoji}));
-  const addEmoji = useSteady((emoji: string) => setDraft(draft + emoji));
+  const addEmoji = useSteady((emoji: string) =>
+    setDraft(gameId, readDraft(gameId) + emoji),
+  );
 
-  function type(text: string) {
-    setDraft(text);
+  function onType() {
     setProblem(undefined);
     onKeystroke();
   }
@@ -109,11 +109,11 @@ export const ChatInput = memo(function OpenRoomInput({
       )}
       <SendBar
         label={user ? 'Message the room' : 'Sign in to chat'}
-        text={draft}
+        place={gameId}
         most={MAX_CHARACTERS.message}
         problem={problem}
         focusOn={quote}
-        onChange={type}
+        onType={onType}
         onFocus={() => setShowsTray(false)}
         onSend={() => send({})}
         leading={

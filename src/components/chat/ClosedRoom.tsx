@@ -10,7 +10,7 @@ import {Caption, Text} from '../ui/Text';
 
 /** Says nothing of why: her stream may not have reached the final buzzer. */
 export function ClosedRoom({room}: {room: ChatRoom}) {
-  const [draft] = useDraft(room.id);
+  const draft = useDraft(room.id);
   return (
     <Footer>
       {draft ? (

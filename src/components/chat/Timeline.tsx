@@ -9,6 +9,7 @@ import {PAGE_EDGE, radius, space} from '../../styles/tokens';
 import {Button} from '../ui/Button';
 import {ArrowDown, MessageCircle} from '../ui/icons';
 import {Stack} from '../ui/Layout';
+import {LONG_LIST} from '../ui/longList';
 import {Empty, NotLoaded} from '../ui/States';
 import {Bubble, MomentPill} from './Bubble';
 import {UnsentBubble} from './UnsentBubble';
@@ -84,6 +85,7 @@ export function Timeline({
       aria-live="off"
       onLayout={scroll.keepUp}>
       <FlashList
+        {...LONG_LIST}
         ref={scroll.list}
         data={entries}
         renderItem={renderItem}
@@ -94,8 +96,6 @@ export function Timeline({
         onStartReachedThreshold={1}
         onScroll={scroll.onScroll}
         onContentSizeChange={scroll.keepUp}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}
       />
       {!scroll.isFollowing && (

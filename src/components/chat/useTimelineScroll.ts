@@ -18,6 +18,7 @@ const HIGHLIGHT_FOR = 2 * SECOND;
 /** Follows the newest message until she scrolls up, and then holds still and counts what she is missing. */
 export function useTimelineScroll<Row>({
   data: messages = [],
+  all,
   hasOlder,
   loadOlder,
   feed,
@@ -69,9 +70,7 @@ export function useTimelineScroll<Row>({
     if (!soughtId) {
       return;
     }
-    const isLoaded = feed.store
-      .getState()
-      .messages?.some(message => message.id === soughtId);
+    const isLoaded = all?.some(message => message.id === soughtId);
     if (!isLoaded && hasOlder) {
       loadOlder();
       return;
@@ -79,7 +78,7 @@ export function useTimelineScroll<Row>({
     setSoughtId(undefined);
     setHighlightedId(soughtId);
     setTimeout(() => scrollTo(soughtId), LIST_SETTLES_IN);
-  }, [feed, hasOlder, loadOlder, messages, scrollTo, soughtId]);
+  }, [all, hasOlder, loadOlder, scrollTo, soughtId]);
 
   useEffect(() => {
     if (highlightedId) {

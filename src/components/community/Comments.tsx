@@ -3,7 +3,12 @@ import {communityApi} from '../../../domain/api/community';
 import type {Comment} from '../../../domain/community/models';
 import {MAX_CHARACTERS} from '../../../domain/limits';
 import {useSignInGate} from '../../hooks/account/useSignInGate';
-import {clientIdOf, newClientId, useDraft} from '../../hooks/app/drafts';
+import {
+  clientIdOf,
+  newClientId,
+  readDraft,
+  setDraft,
+} from '../../hooks/app/drafts';
 import {tryWrite} from '../../hooks/app/toast';
 import {useForm} from '../../hooks/app/useForm';
 import {useCallServer} from '../../hooks/app/useServices';
@@ -99,16 +104,11 @@ export function Comments({postId}: {postId: string}) {
 
 export function CommentBar({postId}: {postId: string}) {
   const call = useCallServer();
-  const [draft, setDraft] = useDraft(postId);
   const [clientId, setClientId] = useState(newClientId);
   const [problem, setProblem] = useState<string>();
 
-  const clearSent = useSteady((sent: string) => {
-    // She may have typed on while it was on its way.
-    setDraft(draft.startsWith(sent) ? draft.slice(sent.length) : draft);
-    setClientId(newClientId());
-  });
   const save = useSteady(async () => {
+    const draft = readDraft(postId);
     const {data, error} = communityApi.saveComment.input.safeParse({
       postId,
       clientId,
@@ -117,22 +117,20 @@ export function CommentBar({postId}: {postId: string}) {
     setProblem(error?.issues[0]?.message);
     if (data) {
       await call('community', 'saveComment', data);
-      clearSent(draft);
+      // She may have typed on while it was on its way.
+      setDraft(postId, readDraft(postId).replace(draft, ''));
+      setClientId(newClientId());
     }
   });
   const send = useSignInGate('comment', 'comment', () => tryWrite(save));
 
-  function type(text: string) {
-    setDraft(text);
-    setProblem(undefined);
-  }
   return (
     <SendBar
       label="Add a comment"
-      text={draft}
+      place={postId}
       most={MAX_CHARACTERS.comment}
       problem={problem}
-      onChange={type}
+      onType={() => setProblem(undefined)}
       onSend={send}
     />
   );

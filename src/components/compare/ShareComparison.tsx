@@ -1,6 +1,7 @@
 import {useShareScreen} from '../../hooks/app/useLinks';
 import {useOpenComposer} from '../../hooks/community/usePostDraft';
 import {showMenu} from '../sheets/menus';
+import {onceClosed} from '../sheets/sheet';
 import {IconButton} from '../ui/Button';
 import {Link, Share, UsersRound} from '../ui/icons';
 import type {PairProps} from './SideBySide';
@@ -27,7 +28,9 @@ export function ShareComparison({
     {
       title: 'Share a link',
       icon: Link,
-      onPress: () => shareScreen(`${first.name} and ${second.name}`),
+      onPress: onceClosed(() =>
+        shareScreen(`${first.name} and ${second.name}`),
+      ),
     },
   ];
   return (

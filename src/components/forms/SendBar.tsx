@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {StyleSheet, type TextInput} from 'react-native';
+import {setDraft, useDraft} from '../../hooks/app/drafts';
 import {radius, space, TAP_TARGET} from '../../styles/tokens';
 import {IconButton} from '../ui/Button';
 import {SendHorizontal} from '../ui/icons';
@@ -17,29 +18,31 @@ const TALLEST = 124;
 
 interface SendBarProps {
   label: string;
-  text: string;
+  /** Whose draft it edits: a game's id or a post's. */
+  place: string;
   most: number;
   problem?: string;
   /** When this changes to something, the field takes the focus. */
   focusOn?: unknown;
   leading?: ReactNode;
-  onChange(text: string): void;
+  onType(): void;
   onFocus?(): void;
   onSend(): void;
 }
 
-/** A field that grows with its text, and its Send button. */
+/** A field that grows with its text, and its Send button. A keystroke redraws nothing outside it. */
 export function SendBar({
   label,
-  text,
+  place,
   most,
   problem,
   focusOn,
   leading,
-  onChange,
+  onType,
   onFocus,
   onSend,
 }: SendBarProps) {
+  const text = useDraft(place);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [height, setHeight] = useState(TAP_TARGET);
   useEffect(() => {
@@ -65,7 +68,10 @@ export function SendBar({
           aria-label={label}
           placeholder={label}
           value={text}
-          onChangeText={onChange}
+          onChangeText={typed => {
+            setDraft(place, typed);
+            onType();
+          }}
           onFocus={onFocus}
           onContentSizeChange={({nativeEvent}) =>
             setHeight(nativeEvent.contentSize.height)

@@ -1,5 +1,5 @@
 import {sort} from 'd3-array';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {
   dayStart,
@@ -43,7 +43,7 @@ const slicesOf = (games: Game[], leagues: League[]) =>
       : [];
   });
 
-export function DayOfGames({
+export const DayOfGames = memo(function GamesOfADay({
   day,
   onDayChange,
 }: {
@@ -139,4 +139,4 @@ export function DayOfGames({
       </GestureDetector>
     </>
   );
-}
+});

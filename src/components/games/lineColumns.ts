@@ -5,20 +5,26 @@ import type {Stat} from '../../../domain/stats/stat';
 import {explainStat} from '../analytics/StatExplainer';
 import type {Column} from '../ui/Table';
 
-/** A box score's columns. With a season to draw on, each name opens its explanation. */
+/** With a season to draw on, a column's name opens its explanation. */
+export const columnAbout = (
+  stat: Stat,
+  season?: Season,
+  ...players: PlayerSeason[]
+) => ({
+  title: stat.short,
+  name: stat.label,
+  onPress: season && (() => explainStat(stat, season, ...players)),
+});
+
 export function lineColumns(
   season?: Season,
   ...players: PlayerSeason[]
 ): Column<Counts>[] {
-  const about = (stat: Stat) => ({
-    name: stat.label,
-    onPress: season && (() => explainStat(stat, season, ...players)),
-  });
+  const about = (stat: Stat) => columnAbout(stat, season, ...players);
   const count = (key: CountKey): Column<Counts> => {
     const stat = STATS[`${key}PerGame`];
     return {
       ...about(stat),
-      title: stat.short,
       strong: key === 'pts',
       cell: line => Math.round(line[key]),
     };

@@ -3,6 +3,7 @@ import {FlashList} from '@shopify/flash-list';
 import {StyleSheet} from 'react-native';
 import type {ListedPlayer} from '../../../domain/sports/directory';
 import {useRead} from '../../hooks/app/useRead';
+import {useEveryone} from '../../hooks/sports/useLeagues';
 import {playerRead} from '../../services/sports/leagues';
 import {PAGE_EDGE, space} from '../../styles/tokens';
 import {shortDate} from '../../utils/dates';

@@ -17,6 +17,7 @@ import {useRefreshScreen} from '../../hooks/app/useOffline';
 import type {Paged} from '../../hooks/app/usePages';
 import {colors, PAGE_EDGE, space} from '../../styles/tokens';
 import {Stack} from '../ui/Layout';
+import {LONG_LIST} from '../ui/longList';
 import {NotLoaded} from '../ui/States';
 
 function usePullToRefresh() {
@@ -83,6 +84,7 @@ export function ListPage<Item>({
   useScrollToTop(ref);
   return (
     <FlashList
+      {...LONG_LIST}
       ref={ref}
       data={of.data}
       renderItem={({item, index}) => renderRow(item, index)}
@@ -93,10 +95,7 @@ export function ListPage<Item>({
       }
       onEndReached={of.loadMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{disabled: true}}
       refreshControl={usePullToRefresh()}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       {...rest}
     />

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {mean} from 'd3-array';
 import {useState} from 'react';
+import {STATS} from '../../../domain/stats/catalogue';
 import {COLUMN_NAMES} from '../../../domain/stats/catalogue/boxScoreStats';
 import {ratio} from '../../../domain/stats/counts';
 import {
@@ -14,7 +15,7 @@ import {countOf} from '../../../domain/text';
 import {useOutings} from '../../hooks/analytics/useSeason';
 import {monthAndDay} from '../../utils/dates';
 import {FormChart} from '../charts/FormChart';
-import {lineColumns} from '../games/lineColumns';
+import {columnAbout, lineColumns} from '../games/lineColumns';
 import {AfterFirstPaint} from '../page/AfterFirstPaint';
 import {Card} from '../ui/Card';
 import {ChipChoices} from '../ui/Chip';
@@ -29,15 +30,14 @@ const MAIN_COUNTS = ['pts', 'reb', 'ast'] as const;
 
 type Split = ReturnType<typeof splitsOf>[number];
 
-const SPLIT_COLUMNS: Column<Split>[] = [
+const splitColumns = ({season, player}: PlayerViewProps): Column<Split>[] => [
   {title: 'GP', name: 'Games', cell: split => split.games},
   ...MAIN_COUNTS.map((key): Column<Split> => ({
-    title: COLUMN_NAMES[key].short,
-    name: COLUMN_NAMES[key].label,
+    ...columnAbout(STATS[`${key}PerGame`], season, player),
     cell: split => formatValue('tenths', ratio(split.counts[key], split.games)),
   })),
   {
-    title: 'FG%',
+    ...columnAbout(STATS.fgPct, season, player),
     cell: ({counts}) => formatValue('percent', ratio(counts.fgm, counts.fga)),
   },
 ];
@@ -110,7 +110,7 @@ export function GameLog({season, player}: PlayerViewProps) {
               title="Split"
               items={splitsOf(outings)}
               headOf={split => ({label: split.name})}
-              columns={SPLIT_COLUMNS}
+              columns={splitColumns({season, player})}
             />
           </Card>
           <AfterFirstPaint>

@@ -8,6 +8,7 @@ import {useCallServer, useServices} from '../../hooks/app/useServices';
 import {userRead} from '../../services/account/fans';
 import {saveWithImages, type FormImage} from '../../services/community/uploads';
 import {showMenu} from '../sheets/menus';
+import {onceClosed} from '../sheets/sheet';
 import {FanAvatar} from '../ui/Avatar';
 import {Button} from '../ui/Button';
 import {ImagePlus, Trash2} from '../ui/icons';
@@ -40,7 +41,7 @@ export function ProfileHeader({user}: {user: User}) {
     pick().catch(() => showToast('Your photos couldn’t be opened.'));
   const change = () =>
     showMenu('Your photo', [
-      {title: 'Choose another', icon: ImagePlus, onPress: choose},
+      {title: 'Choose another', icon: ImagePlus, onPress: onceClosed(choose)},
       {
         title: 'Remove it',
         icon: Trash2,

@@ -18,6 +18,9 @@ export const showSheet = (sheet: SheetContent) =>
 
 export const closeSheet = () => useSheet.setState({sheet: null});
 
+/** For an action that opens one of the system's own sheets, which iOS drops while ours is still closing. */
+export const onceClosed = (action: () => void) => () => setTimeout(action, 400);
+
 /** Closes the sheet, then acts; the action may open the next. */
 export const closeAnd = (action: () => void) => () => {
   closeSheet();

@@ -5,7 +5,6 @@ import {TEAM_TBD} from '../../../domain/sports/labels';
 import type {TeamBadge} from '../../../domain/sports/models';
 import {initials} from '../../../domain/text';
 import {paletteOf} from '../../styles/teamColors';
-import {Gradient} from './Gradient';
 import {Picture} from './Picture';
 import {Text} from './Text';
 
@@ -39,9 +38,10 @@ export const Avatar = memo(function RoundPortrait({
         width: size,
         height: size,
         borderRadius: size / 2,
-        backgroundColor: wash,
+        backgroundColor: deep,
+        // Shades like a gradient, at a fraction of the cost in a long list.
+        boxShadow: `inset ${-size / 4}px ${-size / 4}px ${size * 0.6}px ${wash}`,
       }}>
-      <Gradient from={deep} to={wash} />
       <Monogram letters={initials(name)} size={size * 0.35} />
     </Picture>
   );

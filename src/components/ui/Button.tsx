@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {colors, radius, space, type Tone} from '../../styles/tokens';
 import type {Icon} from './icons';
@@ -59,7 +60,7 @@ interface IconButtonProps extends TapProps {
   size?: number;
 }
 
-export function IconButton({
+export const IconButton = memo(function GlyphButton({
   icon: Glyph,
   tone = 'body',
   size = 22,
@@ -71,7 +72,7 @@ export function IconButton({
       <Glyph size={size} color={colors[tone]} strokeWidth={1.8} />
     </Tap>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -8,6 +8,7 @@ import {IconButton} from './Button';
 import {Search, SearchX, X} from './icons';
 import {Input} from './Input';
 import {Row, Stack} from './Layout';
+import {LONG_LIST} from './longList';
 import {Empty} from './States';
 
 interface SearchListProps<Item> {
@@ -78,13 +79,11 @@ export function SearchList<Item>({
         />
       ) : (
         <FlashList
+          {...LONG_LIST}
           data={found}
           extraData={renderRow}
           numColumns={columns}
           renderItem={({item}) => renderRow(item)}
-          maintainVisibleContentPosition={{disabled: true}}
-          keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
         />
       )}
     </Stack>

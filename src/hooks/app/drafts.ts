@@ -13,16 +13,16 @@ const useDrafts = deviceStore(
   z.object({texts: z.record(z.string(), z.string()).catch({})}),
 );
 
-const setDraft = (place: string, text: string) =>
+export const readDraft = (place: string) =>
+  useDrafts.getState().texts[place] ?? '';
+
+export const setDraft = (place: string, text: string) =>
   useDrafts.setState(({texts}) => ({
     texts: text ? {...texts, [place]: text} : omit(texts, [place]),
   }));
 
 export const appendToDraft = (place: string, text: string) =>
-  setDraft(place, `${useDrafts.getState().texts[place] ?? ''} ${text}`.trim());
+  setDraft(place, `${readDraft(place)} ${text}`.trim());
 
 /** Unsent text, kept through leaving, signing in and relaunching. */
-export function useDraft(place: string) {
-  const text = useDrafts(drafts => drafts.texts[place] ?? '');
-  return [text, (typed: string) => setDraft(place, typed)] as const;
-}
+export const useDraft = (place: string) => useDrafts(() => readDraft(place));

@@ -3,6 +3,7 @@ import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 import {fetchAndSave, keepLive, optionsFor} from '../../services/data/cache';
 import type {Read} from '../../services/data/read';
+import {betweenPaints} from '../../utils/betweenPaints';
 import {useRetry, useShownOnScreen} from './useOffline';
 import {useServices} from './useServices';
 
@@ -62,7 +63,7 @@ export function useRead<T>(
   useShownOnScreen(read.key);
   useFocusEffect(
     useCallback(
-      () => (live ? keepLive(db, read) : undefined),
+      () => (live ? betweenPaints(() => keepLive(db, read)) : undefined),
       [db, live, read],
     ),
   );

@@ -1,6 +1,12 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {noop} from 'es-toolkit';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {useStore} from 'zustand';
 import {isShown, type Viewpoint} from '../../../domain/chat/timeline';
 import type {Millis} from '../../../domain/time';
@@ -23,7 +29,8 @@ export function useRoomMessages(gameId: string, seenUpTo: Millis) {
       [feed, isInForeground],
     ),
   );
-  const {messages, hasOlder, failed} = useStore(feed.store);
+  // Deferred, so that drawing a burst of messages gives way to her typing.
+  const {messages, hasOlder, failed} = useDeferredValue(useStore(feed.store));
 
   const uid = useUid() ?? undefined;
   const unwanted = useUnwanted();
@@ -48,6 +55,8 @@ export function useRoomMessages(gameId: string, seenUpTo: Millis) {
 
   return {
     data: shown,
+    /** With those that are held back or hidden. */
+    all: messages,
     failed,
     retry: async () => setFeed(createRoomFeed(db, gameId)),
     view,

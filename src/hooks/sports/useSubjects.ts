@@ -4,6 +4,7 @@ import type {FollowTarget} from '../../../domain/account/models';
 import {leagueOf} from '../../../domain/ids';
 import type {Everyone} from '../../../domain/sports/directory';
 import type {League, TeamBadge} from '../../../domain/sports/models';
+import {dotted} from '../../../domain/text';
 import {useDerived} from '../app/useRead';
 import {useEveryone, useLeagues} from './useLeagues';
 
@@ -35,14 +36,12 @@ function subjectsOf(leagues: League[], {teams, players}: Everyone): Subject[] {
       targetType: 'team',
       targetId: team.id,
       name: team.name,
-      detail: [leagues[placeOf(team.id)]?.shortName, team.abbreviation]
-        .filter(Boolean)
-        .join(' · '),
+      detail: dotted(leagues[placeOf(team.id)]?.shortName, team.abbreviation),
       team,
     })),
     ...inOrder(players).map((player): Subject => {
       const team = teams.get(player.teamId);
-      const detail = [team?.name, player.position].filter(Boolean).join(' · ');
+      const detail = dotted(team?.name, player.position);
       return {
         targetType: 'player',
         targetId: player.id,

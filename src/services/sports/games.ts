@@ -3,11 +3,10 @@ import {limit, orderBy, where, type QueryConstraint} from 'firebase/firestore';
 import {
   dayOfGame,
   dayStart,
-  feedDayStart,
+  utcDayStart,
   shiftDay,
   type Day,
 } from '../../../domain/sports/days';
-import {GIVE_UP_AFTER} from '../../../domain/sports/gameStatus';
 import type {Game} from '../../../domain/sports/models';
 import type {Millis} from '../../../domain/time';
 import {docRead, inChunks, queryRead, unionRead} from '../data/read';
@@ -32,7 +31,7 @@ export function gamesOnRead(day: Day) {
       where('timeTba', '==', timeTba),
       ...between(start(day), start(next)),
     );
-  return unionRead([on(false, dayStart), on(true, feedDayStart)], games =>
+  return unionRead([on(false, dayStart), on(true, utcDayStart)], games =>
     sort(
       games.filter(game => dayOfGame(game) === day),
       game => game.timeTba,
@@ -101,11 +100,7 @@ export const upcomingGamesRead = (
     scope,
     `next ${count}`,
     where('status', '==', 'scheduled'),
-    where(
-      'tipoffAt',
-      '>=',
-      Math.min(dayStart(today), feedDayStart(today)) - GIVE_UP_AFTER,
-    ),
+    where('tipoffAt', '>=', Math.min(dayStart(today), utcDayStart(today))),
     orderBy('tipoffAt'),
     limit(count),
   );

@@ -9,6 +9,7 @@ import type {
   StatusDetail,
 } from '../../../../domain/sports/models';
 import type {LeagueReport} from '../feed';
+import {feedDay, feedDayStart} from '../feedDay';
 import {
   badgeOf,
   feedId,
@@ -136,6 +137,7 @@ function reportOf(leagueId: string, event: FeedEvent): GameReport {
   const [home, away] =
     first.homeAway === 'home' ? [first, second] : [second, first];
   const competitionType = competition.type?.abbreviation ?? 'STD';
+  const timeTba = competition.timeValid === false;
   const status = statusOf(event.status.type);
   // An unplayed game has a score of "0".
   const isPlayed = status === 'live' || status === 'final';
@@ -151,8 +153,8 @@ function reportOf(leagueId: string, event: FeedEvent): GameReport {
     season: String(event.season.year),
     kind: kindOf(event.season.type, competitionType),
     note: competition.notes?.[0]?.headline ?? null,
-    tipoffAt: event.date,
-    timeTba: competition.timeValid === false,
+    tipoffAt: timeTba ? feedDayStart(feedDay(event.date)) : event.date,
+    timeTba,
     venue: competition.venue?.fullName ?? null,
     // Conference tournaments are flagged too, but count in no conference record.
     inConference:
