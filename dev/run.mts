@@ -49,11 +49,11 @@ process.on('uncaughtException', error => {
 });
 
 await runCommand(async () => {
+  const source = feedSource(process.env, addresses.devServer);
   await checkPrerequisites(addresses);
   console.log('Starting the Firebase emulators…');
   starting = startEmulators(addresses);
   const emulators = await starting;
-  const source = feedSource(process.env, addresses.devServer);
   const importer = importerOf(emulatorServer(addresses), source.settings);
   await Promise.all([
     serveApp(addresses, flags.built),

@@ -13,7 +13,11 @@ export function searchOver<T>(
   items: readonly T[],
   textOf: (item: T) => string,
 ): (typed: string) => T[] {
-  const entries = items.map(item => ({item, text: fold(textOf(item))}));
+  // Word by word, so that a whole word comes before the start of a longer one.
+  const entries = items.map(item => ({
+    item,
+    words: fold(textOf(item)).split(' '),
+  }));
   return typed =>
     fold(typed)
       .split(' ')
@@ -21,7 +25,7 @@ export function searchOver<T>(
       .reduceRight(
         (found, word) =>
           matchSorter(found, word, {
-            keys: [entry => entry.text],
+            keys: [entry => entry.words],
             threshold: rankings.CONTAINS,
             keepDiacritics: true,
             baseSort: (a, b) => a.index - b.index,

@@ -25,9 +25,15 @@ export function cellsOf({lat, lng}: Place): string[] {
   );
 }
 
+/** A geohash cell holds its upper edge, and the first cell its lower edge too. */
+const middleOfCell = (degrees: number, least: number, size: number) =>
+  least + (Math.max(1, Math.ceil((degrees - least) / size)) - 0.5) * size;
+
 /** A place's cell and its eight neighbours. */
-export function cellsAround({lat, lng}: Place, reach: Reach): string[] {
+export function cellsAround(place: Place, reach: Reach): string[] {
   const cell = REACHES[reach];
+  const lat = middleOfCell(place.lat, -90, cell.lat);
+  const lng = middleOfCell(place.lng, -180, cell.lng);
   const steps = [-1, 0, 1];
   return uniq(
     steps.flatMap(north =>

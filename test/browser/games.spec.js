@@ -162,7 +162,7 @@ test('Home and Schedule narrow to a followed league or team', async ({
   await page.tab('Larks').click();
   await expect(results).toContainText(['Larks', 'Larks', 'Larks']);
   await page.tab('HCB').click();
-  await expect(results.filter({hasNotText: 'Larks'})).toHaveCount(3);
+  await expect(results.filter({hasNotText: /Larks\b/})).toHaveCount(3);
 
   await page.goto('/schedule?day=2001-01-01');
   await page.choice('Following').click();

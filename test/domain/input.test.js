@@ -135,6 +135,12 @@ test.each([
   ).toEqual([name]);
 });
 
+test('a whole word is found before the start of a longer one', () => {
+  expect(
+    searchOver(['Larkspur Owls', 'Austin Larks'], String)('larks'),
+  ).toEqual(['Austin Larks', 'Larkspur Owls']);
+});
+
 describe('a typed stat line', () => {
   const typed = {
     minutes: ' 32:30 ',

@@ -78,12 +78,7 @@ export function Timeline({
     );
   }
   return (
-    <Stack
-      fill
-      role="log"
-      aria-label="Messages"
-      aria-live="off"
-      onLayout={scroll.keepUp}>
+    <Stack fill role="log" aria-label="Messages" aria-live="off">
       <FlashList
         {...LONG_LIST}
         ref={scroll.list}
@@ -95,6 +90,7 @@ export function Timeline({
         onStartReached={messages.loadOlder}
         onStartReachedThreshold={1}
         onScroll={scroll.onScroll}
+        onLayout={scroll.keepUp}
         onContentSizeChange={scroll.keepUp}
         contentContainerStyle={styles.content}
       />

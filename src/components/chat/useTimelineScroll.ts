@@ -49,7 +49,7 @@ export function useTimelineScroll<Row>({
     if (index < 0) {
       showToast('That message is no longer here.');
     } else {
-      list.current?.scrollToIndex({index, viewPosition: 0.4});
+      list.current?.scrollToIndex({index, viewPosition: 0.4, animated: false});
     }
   });
 
