@@ -2,7 +2,6 @@ import {useFocusEffect} from '@react-navigation/native';
 import {noop} from 'es-toolkit';
 import {
   useCallback,
-  useDeferredValue,
   useEffect,
   useMemo,
   useState,
@@ -29,8 +28,7 @@ export function useRoomMessages(gameId: string, seenUpTo: Millis) {
       [feed, isInForeground],
     ),
   );
-  // Deferred, so that drawing a burst of messages gives way to her typing.
-  const {messages, hasOlder, failed} = useDeferredValue(useStore(feed.store));
+  const {messages, hasOlder, failed} = useStore(feed.store);
 
   const uid = useUid() ?? undefined;
   const unwanted = useUnwanted();
