@@ -75,6 +75,7 @@ export const ChatInput = memo(function OpenRoomInput({
 
   function onType() {
     setProblem(undefined);
+    feed.noteKeystroke();
     onKeystroke();
   }
   function toggleTray() {

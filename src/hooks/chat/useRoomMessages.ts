@@ -1,11 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {noop} from 'es-toolkit';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 import {isShown, type Viewpoint} from '../../../domain/chat/timeline';
 import type {Millis} from '../../../domain/time';

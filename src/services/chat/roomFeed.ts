@@ -32,6 +32,8 @@ export const roomRead = (gameId: string) => docRead('chatRooms', gameId);
 
 /** A quiet room paints each message at once; a busy one paints them in batches. */
 const PAINT_EVERY = 150;
+/** Fewer batches while she types, so that they leave time for her keystrokes. */
+const PAINT_WHILE_TYPING_EVERY = SECOND;
 const KEPT_WHILE_FOLLOWING = 3 * CHAT_PAGE;
 const RETRY_AFTER = 2 * SECOND;
 
@@ -65,10 +67,12 @@ export function createRoomFeed(db: Firestore, gameId: string) {
   let isLoadingOlder = false;
   /** Kept, because a page fetched just before a removal can arrive just after it. */
   const removedIds = new Set<string>();
-  const paint = throttle(
-    () => store.setState({messages: known, hasOlder, failed: false}),
-    PAINT_EVERY,
-  );
+  let typedAt = 0;
+  const show = () => store.setState({messages: known, hasOlder, failed: false});
+  const showSoon = throttle(show, PAINT_EVERY);
+  const showWhileTyping = throttle(show, PAINT_WHILE_TYPING_EVERY);
+  const paint = () =>
+    Date.now() - typedAt < SECOND ? showWhileTyping() : showSoon();
 
   function add(arrived: Message[]) {
     known = mergeMessages(known, arrived);
@@ -186,7 +190,7 @@ export function createRoomFeed(db: Firestore, gameId: string) {
       const page = await fetchOlder(oldest, limit(CHAT_PAGE));
       hasOlder = page.length === CHAT_PAGE;
       add(page);
-      paint.flush();
+      show();
     } finally {
       isLoadingOlder = false;
     }
@@ -203,5 +207,9 @@ export function createRoomFeed(db: Firestore, gameId: string) {
     }
   }
 
-  return {store, attach, loadOlder, trimBefore};
+  const noteKeystroke = () => {
+    typedAt = Date.now();
+  };
+
+  return {store, attach, loadOlder, trimBefore, noteKeystroke};
 }
