@@ -29,7 +29,7 @@ export function SimilarPlayers({
             <PlayerRow
               key={match.player.id}
               player={match.player}
-              detail={`${alike} · ${different}\n${playerDetail(match.player)}`}
+              detail={`${alike}. She ${different}.\n${playerDetail(match.player)}`}
               trailing={<ScoreRing score={match.score} />}
               onPress={() => onCompare(player.id, match.player.id)}
             />
