@@ -59,7 +59,7 @@ test('a stat explains itself with her own numbers, and in the glossary', async (
   ).toBeVisible();
 
   await page.goto('/glossary');
-  await page.getByRole('searchbox').fill('usg');
+  await page.search('usg');
   await page.button(/^Usage/).click();
   await expect(page.text('Basketball-Reference’s estimate')).toBeVisible();
 });

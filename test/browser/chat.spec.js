@@ -54,7 +54,7 @@ test('typing, teams, replies, cheers and emoji pass between two fans', async ({
   const [ana, bea] = await twoFans(open, game);
   await ana.button('Share stats and more').click();
   await ana.button(/^Show your team/).click();
-  await ana.pickBySearch('larks', 'Austin Larks');
+  await ana.pickBySearch('larks');
   await expect(ana.text('Saved.')).toBeVisible();
   await ana.field('Message the room').pressSequentially('Why');
   await expect(bea.text(/^fan_\d+ is typing/)).toBeVisible();

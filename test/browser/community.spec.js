@@ -298,9 +298,7 @@ test.describe('the moderator console', () => {
     const page = await open('/moderation/add', {handle: TEST_LOGINS.Moderator});
     const pickGame = async () => {
       await page.button('Game: Pick a game').click();
-      await page
-        .getByRole('searchbox')
-        .fill(`${game.away.shortName} at ${game.home.shortName}`);
+      await page.search(`${game.away.shortName} at ${game.home.shortName}`);
       await page
         .button(`${game.away.shortName} at ${game.home.shortName} Final`)
         .or(page.button(/Final · OT/))

@@ -47,8 +47,16 @@ function withShorthand(page) {
     checkbox: byRole('checkbox'),
     field: byRole('textbox'),
     text: words => page.getByText(words).filter({visible: true}),
+    /** Waits for the results: rows are recycled, so one found too early turns into another. */
+    async search(typed) {
+      const searchbox = page.getByRole('searchbox');
+      await searchbox.last().fill(typed);
+      await page
+        .locator('[aria-busy=true]', {has: searchbox})
+        .waitFor({state: 'detached'});
+    },
     async pickBySearch(typed, name) {
-      await page.getByRole('dialog').getByRole('searchbox').fill(typed);
+      await page.search(typed);
       await page
         .getByRole('dialog')
         .getByRole('radio', {name: name ?? typed})

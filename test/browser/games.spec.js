@@ -125,7 +125,7 @@ test('search finds a team, with its record, roster and schedule; news opens its 
 }) => {
   const page = await open('/');
   await page.button('Search').click();
-  await page.getByRole('searchbox').fill('  FORGE ');
+  await page.search('  FORGE ');
   await expect(page.text('Austin Larks')).toBeHidden();
   await page.button(/^Pittsburgh Forge MBL/).click();
   await expect(

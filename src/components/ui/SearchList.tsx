@@ -39,7 +39,7 @@ export function SearchList<Item>({
     [items, search, wanted],
   );
   return (
-    <Stack fill gap="sm">
+    <Stack fill gap="sm" aria-busy={wanted !== typed.trim()}>
       <Row gap="xs" style={styles.field}>
         <Search size={18} color={colors.muted} />
         <Input
