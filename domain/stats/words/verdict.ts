@@ -115,7 +115,7 @@ export function verdictOf(season: Season, pair: Pair, basis: Basis): Phrase[] {
       return [];
     }
     const gap = zScore(season, id, pair[0]) - zScore(season, id, pair[1]);
-    const firstLeads = gap > 0 !== (edge.topic === 'turnovers');
+    const firstLeads = gap > 0 !== (STATS[id].better === 'lower');
     return {edge, size: Math.abs(gap), leader: firstLeads ? 0 : 1};
   });
   const clear = sort(
